@@ -1,0 +1,22 @@
+import BetterSqlite from 'better-sqlite3';
+
+import type { SqlConnection, SqlValue } from '../sqlite/database';
+
+/** Opens a file path, `:memory:`, or an in-memory copy of a serialized database. */
+export function openNodeConnection(source: string | Buffer): SqlConnection {
+  const database = new BetterSqlite(source);
+  return {
+    async query<Row>(sql: string, parameters: SqlValue[] = []) {
+      const statement = database.prepare(sql);
+      if (statement.reader) return statement.all(parameters) as Row[];
+      statement.run(parameters);
+      return [];
+    },
+    async executeScript(sql) {
+      database.exec(sql);
+    },
+    async close() {
+      database.close();
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { updateSearchIndex } from '../search/searchIndex';
+import type { Delta } from '../sync/protocol';
+import { type AnyRecord, getKeyColumns, splitRecordKey, TABLE_NAMES, tableColumns, type TableName } from '../tables';
+import { normalizeSearchText } from '../text/normalize';
+import { createSortKey } from '../text/sortKey';
+import type { SqlExecutor } from './database';
+import { NAME_COLUMNS } from './schema';
+
+const BATCH_ROW_COUNT = 500;
+
+function encodeRecord(table: TableName, record: AnyRecord): unknown[] {
+  const values = tableColumns[table].map(({ name }) => record[name]);
+  const nameColumn = NAME_COLUMNS[table];
+  if (nameColumn) {
+    const name = record[nameColumn] as string;
+    values.push(createSortKey(name), normalizeSearchText(name));
+  }
+  return values;
+}
+
+function buildValueList(columnCount: number): string {
+  return Array.from({ length: columnCount }, (_, index) => `value ->> ${index}`).join(', ');
+}
+
+/** Each batch is one JSON parameter, so it crosses the native bridge once. */
+async function writeRecords(transaction: SqlExecutor, table: TableName, records: AnyRecord[]): Promise<void> {
+  const columnCount = tableColumns[table].length + (NAME_COLUMNS[table] ? 2 : 0);
+  const sql = `INSERT OR REPLACE INTO ${table} SELECT ${buildValueList(columnCount)} FROM json_each(?)`;
+  for (let offset = 0; offset < records.length; offset += BATCH_ROW_COUNT) {
+    const rows = records.slice(offset, offset + BATCH_ROW_COUNT).map((record) => encodeRecord(table, record));
+    await transaction.query(sql, [JSON.stringify(rows)]);
+  }
+}
+
+async function removeRecords(transaction: SqlExecutor, table: TableName, keys: string[]): Promise<void> {
+  if (keys.length === 0) return;
+  const keyColumns = getKeyColumns(table);
+  await transaction.query(
+    `DELETE FROM ${table} WHERE (${keyColumns.join(', ')}) IN (SELECT ${buildValueList(keyColumns.length)} FROM json_each(?))`,
+    [JSON.stringify(keys.map(splitRecordKey))],
+  );
+}
+
+/** Writes rows, search entries and the version. The bundle builder and sync both call it. */
+export async function writeDelta(transaction: SqlExecutor, delta: Delta): Promise<void> {
+  for (const table of TABLE_NAMES) {
+    if (delta.from === 0) await transaction.query(`DELETE FROM ${table}`);
+    await removeRecords(transaction, table, delta.tables[table].removed);
+    await writeRecords(transaction, table, delta.tables[table].changed);
+  }
+  await updateSearchIndex(transaction, delta);
+  await transaction.query('INSERT OR REPLACE INTO datasetState VALUES (1, ?, ?)', [delta.to, delta.contentHash]);
+}

@@ -1,0 +1,14 @@
+/**
+ * Folds text for matching: lower case, no diacritics, no apostrophe suffixes, and words
+ * separated by single spaces. `İZMİR'in` and `izmir` both give `izmir`.
+ */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ı/g, 'i')
+    .replace(/([a-z0-9])['’‘ʼ`´][a-z]*/g, '$1')
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim();
+}

@@ -1,0 +1,19 @@
+import path from 'node:path';
+
+import { defineConfig } from 'vitest/config';
+
+const exclude = ['**/node_modules/**', '**/*.corpus.test.ts'];
+
+export default defineConfig({
+  resolve: { alias: { '@': path.join(import.meta.dirname, 'frontend/src') } },
+  test: {
+    globals: true,
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    projects: [
+      { extends: true, test: { name: 'node', include: ['{backend,dataset,dev,frontend}/**/*.test.ts'], exclude } },
+      { extends: true, test: { name: 'e2e', include: ['e2e/**/*.test.ts'], exclude, fileParallelism: false } },
+      { extends: true, test: { name: 'corpus', include: ['**/*.corpus.test.ts'], fileParallelism: false } },
+    ],
+  },
+});
