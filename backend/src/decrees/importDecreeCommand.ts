@@ -1,0 +1,3 @@
+import type { Command } from 'commander';
+
+export function addImportDecreeCommand(_program: Command): void {}

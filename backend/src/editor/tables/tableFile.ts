@@ -1,0 +1,49 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { InvalidDataError } from '@salname/dataset/node/dataDirectory';
+
+import { decodeText } from '../decodeText';
+import { parseDelimitedText } from './delimitedText';
+
+/** A number is a numeric XLSX cell. An XLSX date is ISO text, and an empty cell is ''. */
+export type Cell = string | number;
+
+export interface TableRow {
+  /** The row number that a spreadsheet shows. */
+  rowNumber: number;
+  cells: Cell[];
+}
+
+export interface TableFileOptions {
+  encoding?: string;
+  sheet?: string;
+}
+
+function cleanCell(cell: Cell): Cell {
+  if (typeof cell === 'number') return cell;
+  return cell
+    .normalize('NFC')
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/\r\n?/g, '\n')
+    .trim();
+}
+
+async function readRows(filePath: string, { encoding, sheet }: TableFileOptions): Promise<TableRow[]> {
+  const content = await readFile(filePath);
+  const extension = path.extname(filePath).toLowerCase();
+  if (['.xls', '.ods', '.numbers'].includes(extension)) {
+    throw new InvalidDataError([`${filePath}: ${extension} is not supported. Save the table as XLSX or CSV.`]);
+  }
+  if (extension !== '.xlsx') return parseDelimitedText(filePath, decodeText(filePath, content, encoding));
+  // Loaded on demand, because exceljs would slow the start of every command.
+  const { parseWorkbook } = await import('./workbook');
+  return parseWorkbook(filePath, content, sheet);
+}
+
+/** Reads the non-empty rows of a CSV, TSV or XLSX file, titles and header included. Text is trimmed NFC. */
+export async function readTableFile(filePath: string, options: TableFileOptions = {}): Promise<TableRow[]> {
+  return (await readRows(filePath, options))
+    .map(({ rowNumber, cells }) => ({ rowNumber, cells: cells.map(cleanCell) }))
+    .filter(({ cells }) => cells.some((cell) => cell !== ''));
+}

@@ -1,0 +1,43 @@
+import { loadEnvironmentFile } from '@salname/dataset/node/environment';
+import closeWithGrace from 'close-with-grace';
+
+import { buildApp } from './app';
+import { openDatabase } from './database/database';
+import { migrateDatabase } from './database/migrate';
+import { describeFailure } from './describeFailure';
+import { startPushWorker } from './push/worker';
+import { readSettings } from './settings';
+
+const QUERY_TIMEOUT_MS = 10_000;
+const SHUTDOWN_TIMEOUT_MS = 15_000;
+
+async function startServer(): Promise<void> {
+  loadEnvironmentFile();
+  const settings = readSettings(process.env);
+  const database = openDatabase(settings.databaseUrl, QUERY_TIMEOUT_MS);
+  await migrateDatabase(database);
+
+  const app = await buildApp({ database, settings });
+  const pushWorker = await startPushWorker({ database, settings, logger: app.log });
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err: error, signal }) => {
+    if (error) app.log.error({ stack: error.stack }, 'Stopping after an uncaught error');
+    else app.log.info({ signal }, 'Stopping');
+    await app.close();
+    await pushWorker.stop();
+    await database.destroy();
+  });
+
+  await app.listen({
+    host: settings.host,
+    port: settings.port,
+    listenTextResolver: (address) => `Listening on port ${new URL(address).port}`,
+  });
+}
+
+try {
+  await startServer();
+} catch (error) {
+  console.error(describeFailure(error));
+  process.exit(1);
+}
