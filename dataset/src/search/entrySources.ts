@@ -1,0 +1,95 @@
+import { INSTITUTION_TYPES } from '../records/institutions';
+import type { TableName } from '../tables';
+import { getGroupIndex, type SearchGroup } from './groups';
+
+export interface EntrySource {
+  groups: SearchGroup[];
+  /** Every table that `sql` reads. */
+  tables: TableName[];
+  /**
+   * Selects groupIndex, id, priority (higher wins a tie), name, aliases (other names, separated
+   * by `;`), codes (plate codes or citations, likewise), context (words that narrow a search) and details.
+   */
+  sql: string;
+}
+
+function buildAliasesSql(table: string): string {
+  return `iif(${table}.aliases = '[]', '', (SELECT group_concat(value, ';') FROM json_each(${table}.aliases)))`;
+}
+
+/** `2026-11` gives 20261100, and an unknown date 0. */
+function buildDateNumberSql(column: string): string {
+  return `coalesce(CAST(substr(replace(${column}, '-', '') || '0000', 1, 8) AS INTEGER), 0)`;
+}
+
+const PROVINCE_NAMES_SQL = `province.name || ';' || ${buildAliasesSql('province')}`;
+const UNIT_LABEL_SQL = `'unitName', coalesce(district.name, province.name), 'provinceName', province.name,
+  'isCentral', coalesce(district.isCentral, 0)`;
+const UNIT_JOIN_SQL = `LEFT JOIN districts AS district ON district.id = unitId
+  JOIN provinces AS province ON province.id = coalesce(district.provinceId, unitId)`;
+const INSTITUTION_RANK_SQL = `CASE type ${INSTITUTION_TYPES.map(
+  (type, index) => `WHEN '${type}' THEN ${INSTITUTION_TYPES.length - index}`,
+).join(' ')} END`;
+const CONSTITUTION_ID = 'anayasa-2709';
+
+export const ENTRY_SOURCES: EntrySource[] = [
+  {
+    groups: ['provinces'],
+    tables: ['provinces'],
+    sql: `SELECT ${getGroupIndex('provinces')}, id, population, name, ${buildAliasesSql('provinces')}, id, '',
+        json_object('unitName', name, 'provinceName', name, 'isCentral', 0,
+          'population', population, 'aliases', json(aliases))
+      FROM provinces`,
+  },
+  {
+    groups: ['districts'],
+    tables: ['districts', 'provinces'],
+    sql: `SELECT ${getGroupIndex('districts')}, district.id, district.population, district.name,
+        ${buildAliasesSql('district')}, '', ${PROVINCE_NAMES_SQL},
+        json_object(${UNIT_LABEL_SQL}, 'population', district.population, 'aliases', json(district.aliases))
+      FROM districts AS district JOIN provinces AS province ON province.id = district.provinceId`,
+  },
+  {
+    groups: ['people'],
+    tables: ['people', 'postings', 'districts', 'provinces'],
+    sql: `SELECT ${getGroupIndex('people')}, id,
+        (SELECT coalesce(max(CASE title WHEN 'governor' THEN 3 WHEN 'district_governor' THEN 2 ELSE 1 END), 0)
+          FROM postings WHERE personId = people.id AND endDate IS NULL),
+        fullName, '', '', '',
+        json_object('postings', (
+          SELECT json_group_array(json_object('id', postings.id, 'title', title, 'unitId', unitId,
+            'startDate', startDate, 'endDate', endDate, ${UNIT_LABEL_SQL}) ORDER BY postings.id)
+          FROM postings ${UNIT_JOIN_SQL} WHERE personId = people.id))
+      FROM people`,
+  },
+  {
+    groups: ['legislation', 'caseLaw'],
+    tables: ['documents'],
+    // Core documents first, then standing legislation before gazette entries, then the newest.
+    sql: `SELECT iif(category IN ('court_decision', 'audit_decision'),
+          ${getGroupIndex('caseLaw')}, ${getGroupIndex('legislation')}), id,
+        (isCore * 2 + (section = 'legislation')) * 30000000 + ${buildDateNumberSql('date')},
+        title, iif(id = '${CONSTITUTION_ID}', 'Anayasa', ''), 
+        coalesce(number || CASE docType WHEN 'law' THEN ';' || number || ' kanun'
+          WHEN 'presidential_decree' THEN ';' || number || ' kararname' ELSE '' END, ''),
+        coalesce(number || ' sayılı', ''),
+        json_object('docType', docType, 'category', category, 'number', number, 'date', date)
+      FROM documents WHERE duplicateOfId IS NULL`,
+  },
+  {
+    groups: ['institutions'],
+    tables: ['institutions', 'districts', 'provinces'],
+    sql: `SELECT ${getGroupIndex('institutions')}, institutions.id, ${INSTITUTION_RANK_SQL} * 10000 - unitId,
+        nameTr, '', '', concat_ws(';', district.name, ${PROVINCE_NAMES_SQL}),
+        json_object('type', type, 'unitId', unitId, ${UNIT_LABEL_SQL})
+      FROM institutions ${UNIT_JOIN_SQL}`,
+  },
+  {
+    groups: ['articles', 'news'],
+    tables: ['news'],
+    sql: `SELECT iif(kind = 'article', ${getGroupIndex('articles')}, ${getGroupIndex('news')}), id,
+        ${buildDateNumberSql('publishedAt')}, title, coalesce(titleEn, ''), '', concat_ws(' ', summary, summaryEn),
+        json_object('titleEn', titleEn, 'publishedAt', publishedAt)
+      FROM news`,
+  },
+];

@@ -1,0 +1,59 @@
+import type { ArticleReference } from './groups';
+
+export interface LegalCitation {
+  /** The document's title, or its number in one of the indexed forms: `3`, `3 kanun`, `3 kararname`. */
+  subject: string;
+  isNumber: boolean;
+  reference?: ArticleReference;
+}
+
+const DOCUMENT_NOUN = '(?:kanun[a-z]*|yasa[a-z]*|kararname[a-z]*|cbk|khk|law|act|(?:presidential )?decree)';
+const NUMBER = `(?:${DOCUMENT_NOUN} )?(?:(?:no|number) )?(\\d+)(?: (?:sayili|nolu|numarali|s))?(?: (?:cumhurbaskanligi )?${DOCUMENT_NOUN})?`;
+const MARKER = '(?:madde(?:si)?|mad|md|m|article|art)';
+const KIND = '(ek|gecici|additional|provisional)';
+const CLAUSE = '(?: ?([a-z])| \\d{1,2})?';
+
+/** Each captures the article's kind, number and clause letter. */
+const MARKED_ARTICLES = [
+  `(?:${KIND} )?${MARKER} ?(\\d{1,4})${CLAUSE}`,
+  `(?:${KIND} )?(\\d{1,4})(?: ?[iu]?nc[iu]|${CLAUSE}) ${MARKER}`,
+  `${KIND} (\\d{1,4})${CLAUSE}`,
+];
+// The marker may be the last word so far: `5442 md` still shows the law.
+const NUMBER_PATTERN = new RegExp(`^${NUMBER}(?: ${KIND})?(?: ${MARKER})?$`);
+const CITATION_PATTERNS = [
+  ...MARKED_ARTICLES.map((article) => new RegExp(`^(.+?) ${article}$`)),
+  new RegExp(`^(${NUMBER.replace('(\\d+)', '\\d+')}) ()(\\d{1,4})${CLAUSE}$`),
+];
+const ARTICLE_PREFIXES: Record<string, string> = {
+  ek: 'ek-',
+  additional: 'ek-',
+  gecici: 'gecici-',
+  provisional: 'gecici-',
+};
+
+function createCitation(subject: string, reference?: ArticleReference): LegalCitation {
+  const number = NUMBER_PATTERN.exec(subject)?.[1];
+  if (number === undefined) return { subject, isNumber: false, reference };
+  if (/kanun|yasa|law|act/.test(subject)) return { subject: `${number} kanun`, isNumber: true, reference };
+  if (/cumhurbaskanligi|cbk|presidential/.test(subject)) {
+    return { subject: `${number} kararname`, isNumber: true, reference };
+  }
+  return { subject: number, isNumber: true, reference };
+}
+
+/** Reads normalized text such as `5442 sayili kanun`, `5442 11 c` or `belediye kanunu ek madde 2`. */
+export function parseLegalCitation(text: string): LegalCitation | null {
+  if (!/\d/.test(text)) return null;
+  if (NUMBER_PATTERN.test(text)) return createCitation(text);
+
+  const englishOrder = /^(.*\d.*) of (.+)$/.exec(text);
+  const orderedText = englishOrder ? `${englishOrder[2]} ${englishOrder[1]}` : text;
+  for (const pattern of CITATION_PATTERNS) {
+    const [, subject, kind = '', number, clause] = pattern.exec(orderedText) ?? [];
+    if (!subject) continue;
+    const article = `${ARTICLE_PREFIXES[kind] ?? ''}${Number(number)}`;
+    return createCitation(subject, clause ? { article, clause: clause.toUpperCase() } : { article });
+  }
+  return null;
+}
