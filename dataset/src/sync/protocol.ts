@@ -9,6 +9,15 @@ export interface DatasetState {
   contentHash: string;
 }
 
+export function isSameState(first: DatasetState, second: DatasetState): boolean {
+  return first.version === second.version && first.contentHash === second.contentHash;
+}
+
+/** The server's answer breaks the protocol or an integrity rule. */
+export class InvalidPayloadError extends Error {
+  override name = 'InvalidPayloadError';
+}
+
 /** `deltaUrl` and `sha256` are null when the phone is current or ahead. */
 export const manifestSchema = z.object({
   version: count,
@@ -33,11 +42,9 @@ export interface Delta {
   tables: TableChanges;
 }
 
-export const deltaSchema = z.object({
-  schemaVersion: count,
-  from: count,
-  to: count,
-  contentHash: sha256,
+export const deltaHeaderSchema = z.object({ schemaVersion: count, from: count, to: count, contentHash: sha256 });
+
+export const deltaSchema = deltaHeaderSchema.extend({
   tables: z.object(
     mapTables((table) => z.object({ changed: z.array(tableSchemas[table]), removed: z.array(z.string()) })),
   ),

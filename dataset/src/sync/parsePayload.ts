@@ -1,0 +1,58 @@
+import { z } from 'zod';
+
+import { type AnyRecord, getRecordKey, mapTables, TABLE_NAMES, type TableName, tableSchemas } from '../tables';
+import { type Delta, deltaHeaderSchema, InvalidPayloadError, type Manifest, manifestSchema } from './protocol';
+
+const BATCH_ROW_COUNT = 2000;
+
+/** Leaves the records unchecked, since checking a snapshot in one call would block the UI. */
+const deltaEnvelopeSchema = deltaHeaderSchema.extend({
+  tables: z.object(
+    mapTables(() => z.object({ changed: z.custom<unknown[]>(Array.isArray), removed: z.array(z.string()) })),
+  ),
+});
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+function parseJson<Output>(text: string, schema: z.ZodType<Output>): Output {
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch (error) {
+    throw new InvalidPayloadError(error instanceof z.ZodError ? z.prettifyError(error) : String(error));
+  }
+}
+
+async function validateRecords(table: TableName, records: unknown[], removedKeys: string[]): Promise<void> {
+  if (records.length === 0) return;
+  const recordSchema = z.compile<z.ZodType>(tableSchemas[table]);
+  const keys = new Set(removedKeys);
+  for (let index = 0; index < records.length; index++) {
+    if (index % BATCH_ROW_COUNT === 0) await yieldToEventLoop();
+    const record = records[index];
+    if (!recordSchema.validate(record)) {
+      const { error } = recordSchema.safeParse(record);
+      throw new InvalidPayloadError(`${table}.changed[${index}]: ${error && z.prettifyError(error)}`);
+    }
+    const key = getRecordKey(table, record as AnyRecord);
+    if (keys.has(key)) throw new InvalidPayloadError(`${table}.changed[${index}]: duplicate key ${key}`);
+    keys.add(key);
+  }
+}
+
+/** Throws InvalidPayloadError. */
+export function parseManifest(bytes: Uint8Array): Manifest {
+  return parseJson(new TextDecoder().decode(bytes), manifestSchema);
+}
+
+/** Checks every record's schema and key, yielding between batches. Throws InvalidPayloadError. */
+export async function parseDelta(bytes: Uint8Array): Promise<Delta> {
+  const text = new TextDecoder().decode(bytes);
+  await yieldToEventLoop();
+  const delta = parseJson(text, deltaEnvelopeSchema);
+  for (const table of TABLE_NAMES) {
+    await validateRecords(table, delta.tables[table].changed, delta.tables[table].removed);
+  }
+  return delta as Delta;
+}
