@@ -1,6 +1,5 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import type { KilledAppOptions } from './killedApp';
 import path from 'node:path';
 
 import { buildDatabase } from '@salname/dataset/node/buildDatabase';
@@ -13,6 +12,7 @@ import type { DatabaseStorage } from '@/services/databaseStorage';
 
 import { createDeltaHandler, type DeltaServerFaults } from './deltaServer';
 import { type Bundle, createFileStorage } from './fileStorage';
+import type { KilledAppOptions } from './killedApp';
 import { startLoopbackServer } from './loopbackServer';
 import { createNodeApi } from './nodeApi';
 import { SAMPLE_DATASET } from './syncFixtures';

@@ -25,7 +25,7 @@ function buildValueList(columnCount: number): string {
 /** Each batch is one JSON parameter, so it crosses the native bridge once. */
 async function writeRecords(transaction: SqlExecutor, table: TableName, records: AnyRecord[]): Promise<void> {
   const columnCount = tableColumns[table].length + (NAME_COLUMNS[table] ? 2 : 0);
-  const sql = `INSERT OR REPLACE INTO ${table} SELECT ${buildValueList(columnCount)} FROM json_each(?)`;
+  const sql = `INSERT OR REPLACE INTO ${table} SELECT ${buildValueList(columnCount)} FROM jsonb_each(?)`;
   for (let offset = 0; offset < records.length; offset += BATCH_ROW_COUNT) {
     const rows = records.slice(offset, offset + BATCH_ROW_COUNT).map((record) => encodeRecord(table, record));
     await transaction.query(sql, [JSON.stringify(rows)]);

@@ -49,7 +49,9 @@ async function expectBundledData(database: Database) {
 /** Overwrites a page that a launch does not read. */
 async function corruptPeopleTable() {
   const database = await launchApp(app.storage);
-  const [table] = await database.query<{ rootpage: number }>("SELECT rootpage FROM sqlite_schema WHERE name = 'people'");
+  const [table] = await database.query<{ rootpage: number }>(
+    "SELECT rootpage FROM sqlite_schema WHERE name = 'people'",
+  );
   await database.close();
   const offset = (table!.rootpage - 1) * PAGE_BYTE_COUNT;
   writeFileSync(app.databasePath, readFileSync(app.databasePath).fill(0xff, offset, offset + PAGE_BYTE_COUNT));

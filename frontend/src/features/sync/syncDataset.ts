@@ -18,9 +18,7 @@ const MAX_MANIFEST_BYTE_COUNT = 16 * 1024;
 export const MAX_DELTA_BYTE_COUNT = 80 * 1024 * 1024;
 
 export type SyncProgress =
-  | { phase: 'checking' }
-  | { phase: 'downloading'; receivedByteCount: number }
-  | { phase: 'applying' };
+  { phase: 'checking' } | { phase: 'downloading'; receivedByteCount: number } | { phase: 'applying' };
 
 export interface SyncResult {
   /** `ahead`: the phone holds a higher version than the server, and keeps it. */

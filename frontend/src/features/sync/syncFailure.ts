@@ -7,13 +7,7 @@ import { UnsupportedSchemaError } from './syncDataset';
 
 /** One value for each explanation that the user can be given. */
 export type SyncFailure =
-  | 'unreachable'
-  | 'timeout'
-  | 'serverError'
-  | 'invalidData'
-  | 'appOutdated'
-  | 'diskFull'
-  | 'writeFailed';
+  'unreachable' | 'timeout' | 'serverError' | 'invalidData' | 'appOutdated' | 'diskFull' | 'writeFailed';
 
 const DOWNLOAD_FAILURES: Record<DownloadFailureReason, SyncFailure> = {
   noApiUrl: 'unreachable',

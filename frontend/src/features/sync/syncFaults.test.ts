@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import type { RequestListener } from 'node:http';
 import { Readable } from 'node:stream';
 
+import { searchDataset } from '@salname/dataset/search/searchDataset';
 import { createDatabase, type Database } from '@salname/dataset/sqlite/database';
 import { readDatasetState } from '@salname/dataset/sqlite/rowReader';
 import { SCHEMA_VERSION } from '@salname/dataset/sqlite/schema';
@@ -181,6 +182,17 @@ test('sync fault 10: two concurrent syncs apply the delta once', async () => {
   const results = await Promise.all([syncDataset(cleanApi, database), syncDataset(cleanApi, database)]);
   expect(results.map(({ outcome }) => outcome).sort()).toEqual(['current', 'updated']);
   expect(await dumpDatabase(database)).toEqual(newDump);
+});
+
+test('sync fault 10: a search during the apply sees the complete new data', async () => {
+  let search: ReturnType<typeof searchDataset> | undefined;
+  const runTransaction: Database['runTransaction'] = (work) =>
+    database.runTransaction((transaction) => {
+      search = searchDataset(database, 'örnek kişi');
+      return work(transaction);
+    });
+  await syncDataset(cleanApi, { ...database, runTransaction });
+  expect((await search)?.groups).toMatchObject([{ group: 'people', totalCount: 600 }]);
 });
 
 test('a sync reports its phases in order', async () => {
