@@ -1,0 +1,49 @@
+import apn, { type ResponseFailure } from '@parse/node-apn';
+import { ALERT_SOUND_FILE_NAME } from '@salname/dataset/alerts';
+
+import { type DeliveryResult, type PushSender, REQUEST_TIMEOUT_MS } from './sender';
+import type { ApnsSettings } from './settings';
+
+const INVALID_TOKEN_REASONS = ['BadDeviceToken', 'ExpiredToken', 'Unregistered'];
+const PERMANENT_REASONS = ['DeviceTokenNotForTopic', 'Forbidden', 'PayloadTooLarge'];
+
+/** APNs sends no Retry-After header; its documentation prescribes this delay after a 5xx status. */
+const SERVER_ERROR_DELAY_SECONDS = 15 * 60;
+
+function classifyFailure({ status, response, error }: ResponseFailure): DeliveryResult {
+  const reason = response?.reason ?? error?.message ?? `HTTP ${status}`;
+  if (INVALID_TOKEN_REASONS.includes(reason)) return { status: 'invalidToken', reason };
+  if (PERMANENT_REASONS.includes(reason)) return { status: 'rejected', reason };
+  return { status: 'retry', reason, minDelaySeconds: Number(status) >= 500 ? SERVER_ERROR_DELAY_SECONDS : 0 };
+}
+
+export function createApnsSender({ url, token, bundleId, rootCertificate }: ApnsSettings): PushSender {
+  const { hostname, port } = new URL(url);
+  const provider = new apn.Provider({
+    address: hostname,
+    port: Number(port || 443),
+    token,
+    ca: rootCertificate ? [rootCertificate] : undefined,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // The library retries without a delay. The queue retries instead.
+    connectionRetryLimit: 0,
+  });
+
+  return {
+    async sendAlert(alert, { pushToken, language }) {
+      const notification = new apn.Notification({
+        topic: bundleId,
+        pushType: 'alert',
+        collapseId: alert.id,
+        expiry: alert.expiryTime,
+        alert: alert.texts[language],
+        sound: ALERT_SOUND_FILE_NAME,
+        // expo-notifications reads a notification's data from `body`.
+        payload: { body: alert.payload },
+      });
+      const [failure] = (await provider.send(notification, pushToken)).failed;
+      return failure ? classifyFailure(failure) : { status: 'sent' };
+    },
+    close: () => new Promise((resolve) => provider.shutdown(resolve)),
+  };
+}
