@@ -44,6 +44,7 @@ export function createApnsSender({ url, token, bundleId, rootCertificate }: Apns
       const [failure] = (await provider.send(notification, pushToken)).failed;
       return failure ? classifyFailure(failure) : { status: 'sent' };
     },
-    close: () => new Promise((resolve) => provider.shutdown(resolve)),
+    // The shutdown callback is never called after a failed connection, so nothing waits for it.
+    close: () => void provider.shutdown(),
   };
 }

@@ -1,5 +1,5 @@
 import { ALERT_CHANNEL_ID, ALERT_SOUND_NAME } from '@salname/dataset/alerts';
-import { JWT } from 'google-auth-library';
+import { gaxios, JWT } from 'google-auth-library';
 
 import { classifyFcmResponse } from './fcmResponse';
 import {
@@ -11,6 +11,8 @@ import {
   REQUEST_TIMEOUT_MS,
 } from './sender';
 import type { FcmSettings } from './settings';
+
+const AUTH_ERROR_DELAY_SECONDS = 60;
 
 function createMessage(alert: Alert, { pushToken, language }: Recipient): object {
   return {
@@ -39,7 +41,7 @@ export function createFcmSender({ url, serviceAccount }: FcmSettings): PushSende
       fetchImplementation: (_url, init) => fetch(serviceAccount.token_uri, init),
     },
   });
-  // The quota belongs to the project, so one Retry-After postpones every recipient.
+  // The quota and the credentials belong to the project, so a delay for one recipient applies to all.
   let resumeTimeMs = 0;
 
   async function postMessage(message: object): Promise<DeliveryResult> {
@@ -53,19 +55,20 @@ export function createFcmSender({ url, serviceAccount }: FcmSettings): PushSende
       });
       return await classifyFcmResponse(response);
     } catch (error) {
-      return { status: 'retry', reason: String(error), minDelaySeconds: 0 };
+      const isAuthError = error instanceof gaxios.GaxiosError;
+      return { status: 'retry', reason: String(error), minDelaySeconds: isAuthError ? AUTH_ERROR_DELAY_SECONDS : 0 };
     }
   }
 
   return {
     async sendAlert(alert, recipient) {
       const pauseSeconds = Math.ceil((resumeTimeMs - Date.now()) / 1000);
-      if (pauseSeconds > 0) return { status: 'retry', reason: 'Paused by Retry-After', minDelaySeconds: pauseSeconds };
+      if (pauseSeconds > 0)
+        return { status: 'retry', reason: 'Paused after an earlier failure', minDelaySeconds: pauseSeconds };
 
       const result = await postMessage(createMessage(alert, recipient));
       if (result.status === 'retry') resumeTimeMs = Math.max(resumeTimeMs, Date.now() + result.minDelaySeconds * 1000);
       return result;
     },
-    close: async () => {},
   };
 }

@@ -22,7 +22,7 @@ export type DeliveryResult =
 export interface PushSender {
   /** Makes at most one attempt, and reports a failure as a result. */
   sendAlert(alert: Alert, recipient: Recipient): Promise<DeliveryResult>;
-  close(): Promise<void>;
+  close?(): void;
 }
 
 export function getRemainingSeconds(alert: Alert): number {

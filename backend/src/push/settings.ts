@@ -2,9 +2,10 @@ import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import type { DevicePlatform } from '@salname/dataset/alerts';
+import { InvalidDataError } from '@salname/dataset/node/dataDirectory';
 import { z } from 'zod';
 
-export const CREDENTIAL_VARIABLES: Record<DevicePlatform, string[]> = {
+const CREDENTIAL_VARIABLES: Record<DevicePlatform, string[]> = {
   ios: ['APNS_URL', 'APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_BUNDLE_ID'],
   android: ['FCM_SERVICE_ACCOUNT_FILE'],
 };
@@ -77,8 +78,8 @@ export function readPushSettings(environment: Record<string, string | undefined>
   function readPlatformSettings<Settings>(platform: DevicePlatform, schema: z.ZodType<Settings>): Settings | null {
     if (!CREDENTIAL_VARIABLES[platform].some((name) => name in variables)) return null;
     const result = schema.safeParse(variables);
-    if (!result.success) throw new Error(`Invalid push credentials:\n${z.prettifyError(result.error)}`);
-    return result.data;
+    if (result.success) return result.data;
+    throw new InvalidDataError(result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`));
   }
 
   return {

@@ -1,1 +1,5 @@
-export type PushTables = object;
+import type { DeviceRegistration } from '@salname/dataset/alerts';
+
+export interface PushTables {
+  devices: DeviceRegistration;
+}
