@@ -107,8 +107,8 @@ function* checkDocuments(dataset: Dataset): Violations {
     if (record.section === 'legislation' && record.docType === null) {
       yield { table, record, column: 'docType', message: 'The legislation section requires docType' };
     }
-    if (record.textSha256 !== null && (record.textAsOfDate === null || record.textQuality === null)) {
-      yield { table, record, column: 'textSha256', message: 'A text requires textAsOfDate and textQuality' };
+    if (record.textSha256 !== null && record.textQuality === null) {
+      yield { table, record, column: 'textSha256', message: 'A text requires textQuality' };
     }
   }
 }
