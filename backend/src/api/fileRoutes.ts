@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 
 import { sha256 as sha256Schema } from '@salname/dataset/records/fields';
 import type { FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
@@ -32,7 +32,7 @@ async function selectFromFile<Value>(
   database: Database,
   kind: FileKind,
   sha256: string,
-  expression: ReturnType<typeof sql<Value>>,
+  expression: RawBuilder<Value>,
 ): Promise<Value | undefined> {
   const { rows } = await sql<{ value: Value }>`
     SELECT ${expression} AS value FROM files WHERE kind = ${kind} AND sha256 = ${sha256}

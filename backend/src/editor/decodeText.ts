@@ -1,3 +1,4 @@
+import { isAscii, isUtf8 } from 'node:buffer';
 import { TextDecoder } from 'node:util';
 
 import { InvalidDataError } from '@salname/dataset/node/dataDirectory';
@@ -18,6 +19,10 @@ export function createEncodingOption(): Option {
 }
 
 export function decodeText(filePath: string, content: Buffer, encoding = 'utf-8'): string {
+  // A single-byte encoding accepts any bytes, so it would garble UTF-8 without an error.
+  if (encoding !== 'utf-8' && isUtf8(content) && !isAscii(content) && !content.includes(0)) {
+    throw new InvalidDataError([`${filePath}: The file is UTF-8, not ${encoding}. Leave out --encoding.`]);
+  }
   try {
     return new TextDecoder(encoding, { fatal: true }).decode(content);
   } catch {

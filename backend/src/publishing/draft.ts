@@ -1,10 +1,10 @@
-import { InvalidDataError } from '@salname/dataset/node/dataDirectory';
+import { formatProblem, InvalidDataError } from '@salname/dataset/node/dataDirectory';
 import type { Dataset } from '@salname/dataset/tables';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/database';
 import { applyChanges, type Change, indexRecords, isEffectiveChange } from './changes';
-import { findSchemaProblems } from './validation';
+import { findSchemaIssues } from './validation';
 import { createChangeBatches, readPublishedDataset, withEditorLock } from './versions';
 
 export interface Draft {
@@ -27,6 +27,13 @@ export async function readDraft(database: Database): Promise<Draft> {
   return { version, published, changes, dataset: applyChanges(published, changes) };
 }
 
+function findSchemaProblems({ table, record, origin }: Change): string[] {
+  if (record === null) return [];
+  return findSchemaIssues(table, record).map(({ column, message }) =>
+    formatProblem(origin, column, record[column], message),
+  );
+}
+
 /**
  * Adds the changes that `createChanges` derives from the draft's dataset, and returns those that
  * altered it. The last change to a key wins. If the callback throws or a record breaks its schema,
@@ -34,11 +41,12 @@ export async function readDraft(database: Database): Promise<Draft> {
  */
 export function editDraft(
   database: Database,
-  createChanges: (dataset: Dataset) => Change[] | Promise<Change[]>,
+  createChanges: (dataset: Dataset, transaction: Database) => Change[] | Promise<Change[]>,
 ): Promise<Change[]> {
   return withEditorLock(database, async (transaction) => {
     const { published, dataset } = await readDraft(transaction);
-    const changeByKey = new Map((await createChanges(dataset)).map((item) => [`${item.table}/${item.key}`, item]));
+    const proposedChanges = await createChanges(dataset, transaction);
+    const changeByKey = new Map(proposedChanges.map((change) => [`${change.table}/${change.key}`, change]));
     const draftIndex = indexRecords(dataset);
     const changes = [...changeByKey.values()].filter((change) => isEffectiveChange(draftIndex, change));
 

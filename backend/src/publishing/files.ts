@@ -2,6 +2,8 @@ import { createHash } from 'node:crypto';
 
 import type { Database, FileKind } from '../database/database';
 
+export const IMAGE_PATH_PREFIX = '/images/';
+
 export function computeSha256(content: Buffer): string {
   return createHash('sha256').update(content).digest('hex');
 }

@@ -1,18 +1,21 @@
 import { computeContentHash } from '@salname/dataset/node/contentHash';
-import { InvalidDataError } from '@salname/dataset/node/dataDirectory';
-import { type Dataset, TABLE_NAMES } from '@salname/dataset/tables';
+import { InvalidDataError, type VersionedDataset } from '@salname/dataset/node/dataDirectory';
+import { TABLE_NAMES } from '@salname/dataset/tables';
 
 import type { Database } from '../database/database';
-import { createUpsert } from './changes';
-import { readDraft } from './draft';
-import { findIntegrityProblems } from './validation';
-import { insertVersion, listVersions, type Version, withEditorLock } from './versions';
+import { computeChanges, createUpsert } from './changes';
+import { type Draft, readDraft } from './draft';
+import { findDraftProblems } from './validation';
+import { insertVersion, listVersions, readDataset, type Version, withEditorLock } from './versions';
+
+export interface PublishOptions {
+  message?: string;
+  /** Replaces the next version number, to overtake phones that are ahead of a restored database. */
+  asVersion?: number;
+}
 
 /** Publishes `dataset` as the first version. Returns null if the database already has a version. */
-export function seedDatabase(
-  database: Database,
-  { version, dataset }: { version: number; dataset: Dataset },
-): Promise<Version | null> {
+export function seedDatabase(database: Database, { version, dataset }: VersionedDataset): Promise<Version | null> {
   return withEditorLock(database, async (transaction) => {
     if ((await listVersions(transaction)).length > 0) return null;
     const changes = TABLE_NAMES.flatMap((table) => dataset[table].map((record) => createUpsert(table, record, 'seed')));
@@ -20,20 +23,49 @@ export function seedDatabase(
   });
 }
 
-export interface PublishOptions {
-  message?: string;
+async function publishChanges(
+  transaction: Database,
+  draft: Draft,
+  { message = '', asVersion }: PublishOptions,
+): Promise<Version> {
+  if (asVersion === undefined && draft.changes.length === 0) {
+    throw new InvalidDataError([`Nothing to publish: the data equals version ${draft.version}.`]);
+  }
+  const version = asVersion ?? draft.version + 1;
+  if (version <= draft.version) {
+    throw new InvalidDataError([`--as-version ${version} must exceed the latest version, ${draft.version}.`]);
+  }
+  const problems = await findDraftProblems(transaction, draft);
+  if (problems.length > 0) throw new InvalidDataError(problems);
+
+  return insertVersion(
+    transaction,
+    { version, contentHash: computeContentHash(draft.dataset), message },
+    draft.changes,
+  );
 }
 
 /** Publishes the draft as the next version, or throws InvalidDataError with every problem. */
-export function publishDraft(database: Database, { message = '' }: PublishOptions = {}): Promise<Version> {
+export function publishDraft(database: Database, options: PublishOptions = {}): Promise<Version> {
   return withEditorLock(database, async (transaction) => {
-    const { version, dataset, changes } = await readDraft(transaction);
-    if (changes.length === 0) throw new InvalidDataError([`Nothing to publish: the draft equals version ${version}.`]);
-    const problems = findIntegrityProblems(dataset, changes);
-    if (problems.length > 0) throw new InvalidDataError(problems);
-
+    const version = await publishChanges(transaction, await readDraft(transaction), options);
     await transaction.deleteFrom('draftChanges').execute();
-    const contentHash = computeContentHash(dataset);
-    return insertVersion(transaction, { version: version + 1, contentHash, message }, changes);
+    return version;
+  });
+}
+
+/** Publishes the records of `targetVersion` as the next version, since a phone never moves to a lower one. */
+export function revertToVersion(database: Database, targetVersion: number): Promise<Version> {
+  return withEditorLock(database, async (transaction) => {
+    const draft = await readDraft(transaction);
+    if (draft.changes.length > 0) {
+      throw new InvalidDataError(['The draft has unpublished changes. Run "publish" or "discard" first.']);
+    }
+    if (!(await listVersions(transaction)).some(({ version }) => version === targetVersion)) {
+      throw new InvalidDataError([`Version ${targetVersion} does not exist. See "list-versions".`]);
+    }
+    const dataset = await readDataset(transaction, targetVersion);
+    const changes = computeChanges(draft.published, dataset, `Version ${targetVersion}`);
+    return publishChanges(transaction, { ...draft, dataset, changes }, { message: `Revert to ${targetVersion}` });
   });
 }

@@ -1,6 +1,6 @@
-import { InvalidDataError } from '@salname/dataset/node/dataDirectory';
+import { InvalidDataError, type VersionedDataset } from '@salname/dataset/node/dataDirectory';
 import { type AnyRecord, type Dataset, mapTables } from '@salname/dataset/tables';
-import { type Selectable, sql } from 'kysely';
+import { type RawBuilder, type Selectable, sql } from 'kysely';
 
 import type { Database, Tables } from '../database/database';
 import { type Change, serializeRecord } from './changes';
@@ -30,7 +30,7 @@ export async function readDataset(database: Database, version: number): Promise<
   return dataset as Dataset;
 }
 
-export async function readPublishedDataset(database: Database): Promise<{ version: number; dataset: Dataset }> {
+export async function readPublishedDataset(database: Database): Promise<VersionedDataset> {
   const { version } = await getLatestVersion(database);
   return { version, dataset: await readDataset(database, version) };
 }
@@ -49,7 +49,7 @@ export function withEditorLock<Result>(
 const BATCH_ROW_COUNT = 5000;
 
 /** Yields a `(table_name, record_key, record, origin)` relation for each batch of `changes`. */
-export function* createChangeBatches(changes: Change[]): Generator<ReturnType<typeof sql>> {
+export function* createChangeBatches(changes: Change[]): Generator<RawBuilder<unknown>> {
   for (let offset = 0; offset < changes.length; offset += BATCH_ROW_COUNT) {
     const batch = changes.slice(offset, offset + BATCH_ROW_COUNT);
     yield sql`unnest(

@@ -13,6 +13,8 @@ export interface TableRow {
   /** The row number that a spreadsheet shows. */
   rowNumber: number;
   cells: Cell[];
+  /** The indexes of XLSX date cells. */
+  dateIndexes?: number[];
 }
 
 export interface TableFileOptions {
@@ -44,6 +46,6 @@ async function readRows(filePath: string, { encoding, sheet }: TableFileOptions)
 /** Reads the non-empty rows of a CSV, TSV or XLSX file, titles and header included. Text is trimmed NFC. */
 export async function readTableFile(filePath: string, options: TableFileOptions = {}): Promise<TableRow[]> {
   return (await readRows(filePath, options))
-    .map(({ rowNumber, cells }) => ({ rowNumber, cells: cells.map(cleanCell) }))
+    .map((row) => ({ ...row, cells: row.cells.map(cleanCell) }))
     .filter(({ cells }) => cells.some((cell) => cell !== ''));
 }

@@ -18,7 +18,13 @@ function convertValue(value: ExcelJS.CellValue, numberFormat?: string): Cell {
   if ('richText' in value) return value.richText.map(({ text }) => text).join('');
   if ('hyperlink' in value) return convertValue(value.text);
   if ('error' in value) return value.error;
-  return convertValue(value.result, numberFormat);
+  // A formula whose result the workbook does not store.
+  return '#N/A';
+}
+
+function getCellValue(cell: ExcelJS.Cell): ExcelJS.CellValue {
+  // `cell.value.result` omits 0 and false; `cell.result` has them.
+  return cell.type === ExcelJS.ValueType.Formula ? (cell.result ?? cell.value) : cell.value;
 }
 
 function selectSheet(filePath: string, workbook: ExcelJS.Workbook, sheetName?: string): ExcelJS.Worksheet {
@@ -35,9 +41,15 @@ export async function parseWorkbook(filePath: string, content: Buffer, sheetName
     throw new InvalidDataError([`${filePath}: The file is not an XLSX workbook, or it is damaged or encrypted.`]);
   });
   const rows: TableRow[] = [];
-  selectSheet(filePath, workbook, sheetName).eachRow((row, rowNumber) => {
-    const cells = Array.from({ length: row.cellCount }, (_, index) => row.getCell(index + 1));
-    rows.push({ rowNumber, cells: cells.map(({ value, numFmt }) => convertValue(value, numFmt)) });
+  const sheet = selectSheet(filePath, workbook, sheetName);
+  const { columnCount } = sheet;
+  sheet.eachRow((row, rowNumber) => {
+    const cells = Array.from({ length: columnCount }, (_, index) => row.getCell(index + 1));
+    rows.push({
+      rowNumber,
+      cells: cells.map((cell) => convertValue(getCellValue(cell), cell.numFmt)),
+      dateIndexes: cells.flatMap((cell, index) => (getCellValue(cell) instanceof Date ? index : [])),
+    });
   });
   return rows;
 }

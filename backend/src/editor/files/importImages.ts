@@ -1,0 +1,44 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { InvalidDataError } from '@salname/dataset/node/dataDirectory';
+import sharp from 'sharp';
+
+import type { Database } from '../../database/database';
+import type { Change } from '../../publishing/changes';
+import { IMAGE_PATH_PREFIX, storeFile } from '../../publishing/files';
+import { importRecordFiles, listRecordFiles } from './directoryImport';
+
+const IMAGE_TABLES = ['provinces', 'districts', 'institutions', 'news', 'people'] as const;
+const IMAGE_EXTENSIONS = ['.jpg', '.jpeg', '.png', '.webp', '.avif', '.tif', '.tiff'];
+
+const COVER = { column: 'coverUrl', maximumPixels: 1280 };
+const PHOTO = { column: 'photoUrl', maximumPixels: 512 };
+
+/** The output has no metadata, so a camera's GPS position is never published. */
+async function resizeImage(filePath: string, maximumPixels: number): Promise<Buffer> {
+  try {
+    return await sharp(filePath, { autoOrient: true })
+      .resize(maximumPixels, maximumPixels, { fit: 'inside', withoutEnlargement: true })
+      .webp()
+      .toBuffer();
+  } catch (error) {
+    throw new InvalidDataError([`${filePath}: ${(error as Error).message}`]);
+  }
+}
+
+/** Imports `<directory>/<table>/<id>.<extension>` as a person's photo or another record's cover. */
+export async function importImages(database: Database, directory: string): Promise<Change[]> {
+  const tables = IMAGE_TABLES.filter((table) => existsSync(path.join(directory, table)));
+  if (tables.length === 0) {
+    throw new InvalidDataError([`${directory}: Expected a subdirectory named ${IMAGE_TABLES.join(', ')}`]);
+  }
+  const files = await Promise.all(
+    tables.map((table) => listRecordFiles(table, path.join(directory, table), IMAGE_EXTENSIONS)),
+  );
+  return importRecordFiles(database, directory, files.flat(), async (transaction, { table, filePath }) => {
+    const { column, maximumPixels } = table === 'people' ? PHOTO : COVER;
+    const sha256 = await storeFile(transaction, 'image', await resizeImage(filePath, maximumPixels));
+    return { [column]: `${IMAGE_PATH_PREFIX}${sha256}` };
+  });
+}
