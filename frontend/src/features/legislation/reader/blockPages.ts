@@ -1,0 +1,1 @@
+export const PAGE_BLOCK_COUNT = 40;

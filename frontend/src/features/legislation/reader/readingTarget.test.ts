@@ -1,0 +1,57 @@
+import { openNodeConnection } from '@salname/dataset/node/sqliteConnection';
+
+import { createFictionalLaw, FICTIONAL_LAW_TEXT } from '../../../../../dev/testing/fictionalLaw';
+import { storeText } from '../store/downloadTexts';
+import { readBlocks, readStoredText } from '../store/readText';
+import { openTextDatabase } from '../store/textDatabase';
+import type { StoredText } from '../store/types';
+import { type ReadingRequest, resolveReadingTarget } from './readingTarget';
+
+async function resolveRequest(request: ReadingRequest, source = FICTIONAL_LAW_TEXT) {
+  const database = await openTextDatabase({ openConnection: async () => openNodeConnection(':memory:') });
+  await storeText(database, createFictionalLaw(), Buffer.from(source));
+  const text = (await readStoredText(database, 'kanun-9901')) as StoredText;
+  const { blockIndex, highlight, missing } = await resolveReadingTarget(database, text, request);
+  const blocks = await readBlocks(database, text, 0, text.blockCount);
+  const highlightedBlocks = highlight ? blocks.slice(highlight.startIndex, highlight.endIndex) : [];
+  return {
+    label: blockIndex === null ? null : blocks[blockIndex]?.section.label,
+    highlightedWords: highlightedBlocks.map((block) => block.text.split(' ')[0]),
+    missing,
+  };
+}
+
+test.each([
+  [{ article: '11' }, 'Madde 11'],
+  [{ article: 'ek-2' }, 'Ek Madde 2'],
+  [{ article: 'gecici-3' }, 'Geçici Madde 3'],
+  [{ article: '12', clause: 'A' }, 'Madde 12/A'],
+  [{ article: '12/a' }, 'Madde 12/A'],
+])('%j opens %s', async (request, label) => {
+  expect(await resolveRequest(request)).toEqual({ label, highlightedWords: [], missing: null });
+});
+
+test('a clause is highlighted with the unmarked paragraphs that continue it', async () => {
+  expect((await resolveRequest({ article: '11', clause: 'C' })).highlightedWords).toEqual(['C)', 'Bu']);
+});
+
+test('clause Ç is not clause C', async () => {
+  expect((await resolveRequest({ article: '11', clause: 'Ç' })).highlightedWords).toEqual(['Ç)']);
+});
+
+test('a clause includes its items and ends at an outer marker', async () => {
+  const source = 'MADDE 1- (1) Gereçler:\n\na) İpler:\n\n1) Keten,\n\n2) Pamuk.\n\n(2) Fener yakılır.';
+  expect((await resolveRequest({ article: '1', clause: 'A' }, source)).highlightedWords).toEqual(['a)', '1)', '2)']);
+});
+
+test('a missing clause opens its article and is reported', async () => {
+  expect(await resolveRequest({ article: '12', clause: 'Z' })).toMatchObject({ label: 'Madde 12', missing: 'clause' });
+});
+
+test.each(['999', '"', '%', '1"'])('missing article %s is reported', async (article) => {
+  expect(await resolveRequest({ article })).toMatchObject({ label: null, missing: 'article' });
+});
+
+test.each(['99999', '-1', 'x'])('paragraph %s opens the top', async (paragraph) => {
+  expect(await resolveRequest({ paragraph })).toMatchObject({ label: null, missing: null });
+});
