@@ -11,7 +11,7 @@ const MAX_PRIORITY = 2 ** PRIORITY_BIT_COUNT - 1;
 
 /** The arguments are SQL expressions. The result exceeds 53 bits, so it stays inside SQLite. */
 export function buildEntryKeySql(groupIndex: string, priority: string, hash: string): string {
-  return `((${groupIndex}) << ${GROUP_SHIFT}) + (max(${MAX_PRIORITY} - (${priority}), 0) << ${HASH_BIT_COUNT}) + (${hash})`;
+  return `((${groupIndex}) << ${GROUP_SHIFT}) + ((${MAX_PRIORITY} - max(0, min(${priority}, ${MAX_PRIORITY}))) << ${HASH_BIT_COUNT}) + (${hash})`;
 }
 
 export function buildGroupRangeSql(groupIndex: string): string {

@@ -1,11 +1,13 @@
 import type { SqlExecutor } from '../sqlite/database';
 import type { Delta } from '../sync/protocol';
+import type { TableName } from '../tables';
 import { buildEntryKeySql, hashRecordId } from './entryKey';
 import { ENTRY_SOURCES, type EntrySource } from './entrySources';
 import { createEntryText } from './entryText';
 import { getGroupIndex, SEARCH_GROUPS, type SearchGroup } from './groups';
 import { updateVocabulary, VOCABULARY_TABLES_SQL } from './vocabulary';
 
+const BATCH_ROW_COUNT = 500;
 const ENTRY_COLUMNS = 'groupIndex, id, priority, name, aliases, codes, context, details';
 
 export const SEARCH_TABLES_SQL = `
@@ -39,11 +41,11 @@ type PendingRow = [
   context: string,
 ];
 
-/** Removes the entries that differ from `source`, and leaves the missing ones in `pendingEntries`. */
-async function diffEntries(transaction: SqlExecutor, { groups, sql }: EntrySource): Promise<void> {
+/** Removes the entries that differ from `sources`, and leaves the missing ones in `pendingEntries`. */
+async function diffEntries(transaction: SqlExecutor, sources: EntrySource[]): Promise<void> {
+  const groupIndexes = sources.flatMap(({ groups }) => groups.map(getGroupIndex));
   await transaction.executeScript(`
-    CREATE TEMP TABLE pendingEntries (${ENTRY_COLUMNS});
-    INSERT INTO pendingEntries ${sql};
+    INSERT INTO pendingEntries ${sources.map(({ sql }) => sql).join(' UNION ALL ')};
 
     CREATE TEMP TABLE unchangedEntries (entryKey INTEGER PRIMARY KEY, pendingRowid);
     INSERT INTO unchangedEntries
@@ -52,7 +54,7 @@ async function diffEntries(transaction: SqlExecutor, { groups, sql }: EntrySourc
 
     CREATE TEMP TABLE staleEntries AS
       SELECT entryKey FROM searchEntries
-      WHERE groupIndex IN (${groups.map(getGroupIndex).join(', ')})
+      WHERE groupIndex IN (${groupIndexes.join(', ')})
         AND entryKey NOT IN (SELECT entryKey FROM unchangedEntries);
     DELETE FROM searchText WHERE rowid IN staleEntries;
     DELETE FROM searchEntries WHERE entryKey IN staleEntries;
@@ -62,48 +64,56 @@ async function diffEntries(transaction: SqlExecutor, { groups, sql }: EntrySourc
   `);
 }
 
-async function readPendingRows(transaction: SqlExecutor): Promise<PendingRow[]> {
+async function readPendingRows(transaction: SqlExecutor, afterRowid: number): Promise<PendingRow[]> {
   const [result] = await transaction.query<{ rows: string }>(
-    'SELECT json_group_array(json_array(rowid, groupIndex, id, name, aliases, codes, context)) AS rows FROM pendingEntries',
+    `SELECT json_group_array(json_array(rowid, groupIndex, id, name, aliases, codes, context)) AS rows
+      FROM (SELECT rowid, * FROM pendingEntries WHERE rowid > ? ORDER BY rowid LIMIT ${BATCH_ROW_COUNT})`,
+    [afterRowid],
   );
   return JSON.parse(result?.rows ?? '[]') as PendingRow[];
 }
 
-/** An entry whose key is taken stays pending, and the caller retries it with the next `hashOffset`. */
-async function insertPendingRows(transaction: SqlExecutor, rows: PendingRow[], hashOffset: number): Promise<void> {
-  const texts = rows.map(([rowid, groupIndex, id, name, aliases, codes, context]) => {
-    const text = createEntryText({ group: SEARCH_GROUPS[groupIndex] as SearchGroup, name, aliases, codes, context });
-    return [rowid, (hashRecordId(id) + hashOffset) >>> 0, text.name, text.context];
-  });
-  await transaction.query(
-    'CREATE TEMP TABLE newEntries (entryKey INTEGER PRIMARY KEY, pendingRowid, nameText, contextText)',
-  );
-  await transaction.query(
-    `INSERT OR IGNORE INTO newEntries
-      SELECT ${buildEntryKeySql('groupIndex', 'priority', 'value ->> 1')}, pendingEntries.rowid, value ->> 2, value ->> 3
-      FROM json_each(?) CROSS JOIN pendingEntries ON pendingEntries.rowid = value ->> 0`,
-    [JSON.stringify(texts)],
-  );
-  // FTS5 flushes a segment whenever a rowid is lower than the last, so the order matters.
-  await transaction.executeScript(`
-    DELETE FROM newEntries WHERE entryKey IN (SELECT entryKey FROM searchEntries);
-    INSERT INTO searchEntries
-      SELECT entryKey, ${ENTRY_COLUMNS} FROM newEntries CROSS JOIN pendingEntries ON pendingEntries.rowid = pendingRowid;
-    INSERT INTO searchText (rowid, name, context) SELECT entryKey, nameText, contextText FROM newEntries ORDER BY entryKey;
-    DELETE FROM pendingEntries WHERE rowid IN (SELECT pendingRowid FROM newEntries);
-    DROP TABLE newEntries;
-  `);
+/** Fills `pendingTexts`, in batches so that the JavaScript thread stays responsive. Returns the row count. */
+async function normalizePendingEntries(transaction: SqlExecutor): Promise<number> {
+  let rowCount = 0;
+  let rows = await readPendingRows(transaction, 0);
+  while (rows.length > 0) {
+    const texts = rows.map(([rowid, groupIndex, id, name, aliases, codes, context]) => {
+      const text = createEntryText({ group: SEARCH_GROUPS[groupIndex] as SearchGroup, name, aliases, codes, context });
+      return [rowid, hashRecordId(id), text.name, text.context];
+    });
+    await transaction.query(
+      `INSERT INTO pendingTexts
+        SELECT pendingEntries.rowid, ${buildEntryKeySql('groupIndex', 'priority', 'value ->> 1')}, value ->> 2, value ->> 3
+        FROM json_each(?) CROSS JOIN pendingEntries ON pendingEntries.rowid = value ->> 0`,
+      [JSON.stringify(texts)],
+    );
+    rowCount += rows.length;
+    rows = await readPendingRows(transaction, rows.at(-1)?.[0] ?? 0);
+  }
+  return rowCount;
 }
 
-/** Returns whether an entry was added. */
-async function updateEntries(transaction: SqlExecutor, source: EntrySource): Promise<boolean> {
-  await diffEntries(transaction, source);
-  let passCount = 0;
-  for (let rows = await readPendingRows(transaction); rows.length > 0; rows = await readPendingRows(transaction)) {
-    await insertPendingRows(transaction, rows, passCount++);
-  }
-  await transaction.query('DROP TABLE pendingEntries');
-  return passCount > 0;
+/** Linear probing, for two ids with the same hash and priority. */
+async function resolveKeyCollisions(transaction: SqlExecutor): Promise<void> {
+  const movedRows = await transaction.query(
+    `UPDATE pendingTexts SET entryKey = entryKey + 1
+      WHERE entryKey IN (SELECT entryKey FROM searchEntries)
+        OR pendingRowid IN (SELECT max(pendingRowid) FROM pendingTexts GROUP BY entryKey HAVING count(*) > 1)
+      RETURNING pendingRowid`,
+  );
+  if (movedRows.length > 0) await resolveKeyCollisions(transaction);
+}
+
+async function insertPendingEntries(transaction: SqlExecutor): Promise<void> {
+  await resolveKeyCollisions(transaction);
+  // FTS5 flushes a segment whenever a rowid is lower than the last, so the order matters.
+  await transaction.executeScript(`
+    INSERT INTO searchEntries SELECT entryKey, ${ENTRY_COLUMNS}
+      FROM pendingTexts CROSS JOIN pendingEntries ON pendingEntries.rowid = pendingRowid;
+    INSERT INTO searchText (rowid, name, context)
+      SELECT entryKey, nameText, contextText FROM pendingTexts ORDER BY entryKey;
+  `);
 }
 
 /**
@@ -113,13 +123,20 @@ async function updateEntries(transaction: SqlExecutor, source: EntrySource): Pro
  */
 export async function updateSearchIndex(transaction: SqlExecutor, delta: Delta): Promise<void> {
   const isSnapshot = delta.from === 0;
-  let hasNewEntries = false;
-  for (const source of ENTRY_SOURCES) {
-    const isAffected = source.tables.some(
-      (table) => delta.tables[table].changed.length + delta.tables[table].removed.length > 0,
-    );
-    if ((isSnapshot || isAffected) && (await updateEntries(transaction, source))) hasNewEntries = true;
+  const isChanged = (table: TableName): boolean =>
+    isSnapshot || delta.tables[table].changed.length > 0 || delta.tables[table].removed.length > 0;
+  const sources = ENTRY_SOURCES.filter(({ tables }) => tables.some(isChanged));
+  if (sources.length === 0) return;
+
+  await transaction.executeScript(`
+    CREATE TEMP TABLE pendingEntries (${ENTRY_COLUMNS});
+    CREATE TEMP TABLE pendingTexts (pendingRowid INTEGER PRIMARY KEY, entryKey INTEGER, nameText, contextText);
+  `);
+  await diffEntries(transaction, sources);
+  if ((await normalizePendingEntries(transaction)) > 0) {
+    await insertPendingEntries(transaction);
+    if (isSnapshot) await transaction.query("INSERT INTO searchText (searchText) VALUES ('optimize')");
+    await updateVocabulary(transaction);
   }
-  if (isSnapshot) await transaction.query("INSERT INTO searchText (searchText) VALUES ('optimize')");
-  if (hasNewEntries) await updateVocabulary(transaction);
+  await transaction.executeScript('DROP TABLE pendingEntries; DROP TABLE pendingTexts;');
 }
