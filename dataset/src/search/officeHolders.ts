@@ -14,10 +14,10 @@ async function readHolders(database: SqlExecutor, title: PostingTitle, units: Se
     `SELECT postings.id, personId, title, unitId, startDate, endDate, name, details
       FROM postings JOIN searchEntries ON groupIndex = ${getGroupIndex('people')} AND searchEntries.id = personId
       WHERE unitId IN (SELECT value FROM json_each(?)) AND title = ? AND endDate IS NULL
-      GROUP BY postings.id ORDER BY personId`,
+      ORDER BY personId`,
     [JSON.stringify(units.map(({ id }) => id)), title],
   );
-  return units.flatMap(({ id: unitId, rank }) => {
+  const holders = units.flatMap(({ id: unitId, rank }) => {
     const postings = rows.filter((row) => row.unitId === unitId);
     const holder = findCurrentHolder(postings);
     return (holder ? [holder] : postings).map(({ personId, name, details }) => ({
@@ -28,6 +28,8 @@ async function readHolders(database: SqlExecutor, title: PostingTitle, units: Se
       rank,
     }));
   });
+  // One person can act in a second district.
+  return holders.filter((holder, index) => holders.findIndex(({ id }) => id === holder.id) === index);
 }
 
 /**

@@ -73,9 +73,8 @@ async function readPendingRows(transaction: SqlExecutor, afterRowid: number): Pr
   return JSON.parse(result?.rows ?? '[]') as PendingRow[];
 }
 
-/** Fills `pendingTexts`, in batches so that the JavaScript thread stays responsive. Returns the row count. */
-async function normalizePendingEntries(transaction: SqlExecutor): Promise<number> {
-  let rowCount = 0;
+/** Fills `pendingTexts`, in batches so that the JavaScript thread stays responsive. */
+async function normalizePendingEntries(transaction: SqlExecutor): Promise<void> {
   let rows = await readPendingRows(transaction, 0);
   while (rows.length > 0) {
     const texts = rows.map(([rowid, groupIndex, id, name, aliases, codes, context]) => {
@@ -88,10 +87,8 @@ async function normalizePendingEntries(transaction: SqlExecutor): Promise<number
         FROM json_each(?) CROSS JOIN pendingEntries ON pendingEntries.rowid = value ->> 0`,
       [JSON.stringify(texts)],
     );
-    rowCount += rows.length;
     rows = await readPendingRows(transaction, rows.at(-1)?.[0] ?? 0);
   }
-  return rowCount;
 }
 
 /** Linear probing, for two ids with the same hash and priority. */
@@ -133,10 +130,9 @@ export async function updateSearchIndex(transaction: SqlExecutor, delta: Delta):
     CREATE TEMP TABLE pendingTexts (pendingRowid INTEGER PRIMARY KEY, entryKey INTEGER, nameText, contextText);
   `);
   await diffEntries(transaction, sources);
-  if ((await normalizePendingEntries(transaction)) > 0) {
-    await insertPendingEntries(transaction);
-    if (isSnapshot) await transaction.query("INSERT INTO searchText (searchText) VALUES ('optimize')");
-    await updateVocabulary(transaction);
-  }
+  await normalizePendingEntries(transaction);
+  await insertPendingEntries(transaction);
+  if (isSnapshot) await transaction.query("INSERT INTO searchText (searchText) VALUES ('optimize')");
+  await updateVocabulary(transaction);
   await transaction.executeScript('DROP TABLE pendingEntries; DROP TABLE pendingTexts;');
 }

@@ -9,22 +9,32 @@ import { getAllowedEditCount, isWithinEdits } from './editDistance';
 const SEGMENT_OFFSETS = [0, 3, 6];
 const SEGMENT_LENGTH = 2;
 
+function listSegmentKeysSql(word: string): string[] {
+  return SEGMENT_OFFSETS.map(
+    (offset) => `'${offset}:' || length(${word}) || substr(${word}, ${offset + 1}, ${SEGMENT_LENGTH})`,
+  );
+}
+
 export const VOCABULARY_TABLES_SQL = `
   CREATE VIRTUAL TABLE searchTextTerms USING fts5vocab(searchText, row);
   CREATE TABLE searchWords (word TEXT PRIMARY KEY) WITHOUT ROWID;
   CREATE TABLE searchSegments (segmentKey TEXT, word TEXT, PRIMARY KEY (segmentKey, word)) WITHOUT ROWID;
   CREATE TRIGGER insertSearchSegments AFTER INSERT ON searchWords BEGIN
-    INSERT INTO searchSegments VALUES ${SEGMENT_OFFSETS.map(
-      (offset) => `('${offset}:' || length(new.word) || substr(new.word, ${offset + 1}, ${SEGMENT_LENGTH}), new.word)`,
-    ).join(', ')};
+    INSERT INTO searchSegments VALUES (${listSegmentKeysSql('new.word').join(', new.word), (')}, new.word);
+  END;
+  CREATE TRIGGER deleteSearchSegments AFTER DELETE ON searchWords BEGIN
+    DELETE FROM searchSegments WHERE segmentKey IN (${listSegmentKeysSql('old.word').join(', ')}) AND word = old.word;
   END;
 `;
 
-/** Words of removed entries stay: as corrections they match nothing. Numbers and name keys sort below `a`. */
+/** Copies the words of the FTS index. Numbers and name keys sort below `a`, and are left out. */
 export async function updateVocabulary(transaction: SqlExecutor): Promise<void> {
-  await transaction.query(
-    "INSERT OR IGNORE INTO searchWords SELECT term FROM searchTextTerms WHERE term >= 'a' AND length(term) >= 4",
-  );
+  await transaction.executeScript(`
+    CREATE TEMP TABLE currentWords AS SELECT term FROM searchTextTerms WHERE term >= 'a' AND length(term) >= 4;
+    DELETE FROM searchWords WHERE word NOT IN currentWords;
+    INSERT OR IGNORE INTO searchWords SELECT term FROM currentWords;
+    DROP TABLE currentWords;
+  `);
 }
 
 /** If segment i is the first intact one, i edits precede it and shift it, and the rest follow it. */
