@@ -25,6 +25,8 @@ export async function buildApp(options: RouteOptions): Promise<FastifyInstance> 
       serializers: { req: ({ method, routeOptions }) => ({ method, url: routeOptions.url }) },
     },
     logController: new LogController({ disableRequestLogging: logLevel !== 'debug' }),
+    // A child logger for each request only adds a request id, at a cost that shows on /manifest.
+    childLoggerFactory: (logger) => logger,
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
   });

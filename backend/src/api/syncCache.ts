@@ -11,7 +11,7 @@ const DELTA_CACHE_BYTE_COUNT = 256 * 1024 * 1024;
 export const EMPTY_STATE: DatasetState = { version: 0, contentHash: '' };
 
 export interface History {
-  latest: DatasetState | undefined;
+  latest: DatasetState;
   previous: DatasetState;
   states: Map<number, DatasetState>;
 }
@@ -29,7 +29,7 @@ async function readHistory(database: Database): Promise<History> {
     .orderBy('version', 'desc')
     .execute();
   return {
-    latest: states[0],
+    latest: states[0] ?? EMPTY_STATE,
     previous: states[1] ?? EMPTY_STATE,
     states: new Map([...states, EMPTY_STATE].map((state) => [state.version, state])),
   };

@@ -1,4 +1,4 @@
-import { TABLE_NAMES, type TableName } from '@salname/dataset/tables';
+import { TABLE_NAMES, tableColumns, type TableName } from '@salname/dataset/tables';
 import { type Command, Option } from 'commander';
 
 import type { Database } from '../../database/database';
@@ -16,6 +16,7 @@ import { withDatabase } from '../withDatabase';
 
 interface ImportOptions extends TableFileOptions {
   decimalSeparator?: DecimalSeparator;
+  ignoreColumn?: string[];
   dryRun?: boolean;
 }
 
@@ -52,10 +53,12 @@ export function addDraftCommands(program: Command): void {
     .addOption(
       new Option('--decimal-separator <character>', 'decides ambiguous numbers such as 1.234').choices([',', '.']),
     )
+    .option('--ignore-column <names...>', 'columns to skip, such as your own notes')
     .option('--dry-run', 'print the changes without saving them')
     .action(async (table: TableName, filePath: string, options: ImportOptions) => {
-      const rows = await readTableFile(filePath, options);
-      const tableImport = { table, filePath, rows, decimalSeparator: options.decimalSeparator };
+      const rows = await readTableFile(filePath, { ...options, columns: tableColumns[table].map(({ name }) => name) });
+      const { decimalSeparator, ignoreColumn: ignoredColumns } = options;
+      const tableImport = { table, filePath, rows, decimalSeparator, ignoredColumns };
       await withDatabase((database) => (options.dryRun ? previewImport : saveImport)(database, tableImport));
     });
 

@@ -1,7 +1,7 @@
 import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-/** A scanned gazette page still has its running head as text, which stays below this count. */
-const MINIMUM_LETTERS_PER_PAGE = 100;
+/** A scanned gazette page still has its headings and signatures as text, which stay below this count. */
+const MINIMUM_LETTERS_PER_PAGE = 400;
 /** Allows for a blank or signature page, but not for a text cover on a scanned annex. */
 const MINIMUM_TEXT_PAGE_SHARE = 0.75;
 

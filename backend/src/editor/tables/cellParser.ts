@@ -12,6 +12,8 @@ import type { Cell } from './tableFile';
 const DATE_SCHEMAS: unknown[] = [fields.partialDate, fields.fullDate, fields.partialDateOrUnknown];
 const PLATE_CODE_SCHEMAS: unknown[] = [fields.provinceId, fields.unitId];
 
+const MULTI_LINE_COLUMNS = ['body', 'bodyEn'];
+
 const TRUE_WORDS = ['true', 'yes', '1', 'dogru', 'evet'];
 const FALSE_WORDS = ['false', 'no', '0', 'yanlis', 'hayir'];
 
@@ -31,7 +33,7 @@ const GARBLED_TEXT_PATTERN = /[^\P{Cc}\t\n]|\ufffd|Ã[§¶¼‡–œ¢]|Ä[±°�
 export type CellParser = (cell: Cell, isDateCell?: boolean) => AnyRecord[string];
 
 function parseBoolean(text: string): boolean {
-  const word = /^-/.test(text) ? text : foldName(text);
+  const word = /^\p{L}+$/u.test(text) ? foldName(text) : text;
   if (TRUE_WORDS.includes(word)) return true;
   if (FALSE_WORDS.includes(word)) return false;
   throw new CellError('Expected true or false, DOĞRU or YANLIŞ, evet or hayır, 1 or 0');
@@ -92,6 +94,6 @@ export function createCellParser(
     if (schema instanceof z.ZodNumber)
       return typeof cell === 'number' ? cell : parseNumberCell(text, schema, separator);
     if (schema instanceof z.ZodBoolean) return parseBoolean(text);
-    return parseText(text, schema);
+    return parseText(MULTI_LINE_COLUMNS.includes(column) ? text : text.replace(/\s+/g, ' '), schema);
   };
 }

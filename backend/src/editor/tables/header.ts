@@ -22,7 +22,12 @@ function findRowProblem({ rowNumber, cells }: TableRow, header: TableRow): strin
 }
 
 /** The header is the early row that names the most of `columns`. Title rows above it are ignored. */
-export function splitHeader(filePath: string, rows: TableRow[], columns: string[]): LabelledTable {
+export function splitHeader(
+  filePath: string,
+  rows: TableRow[],
+  columns: string[],
+  ignoredColumns: string[] = [],
+): LabelledTable {
   const columnByFoldedName = new Map(columns.map((column) => [foldName(column), column]));
   const matchColumns = ({ cells }: TableRow): (string | undefined)[] =>
     cells.map((cell) => columnByFoldedName.get(foldName(String(cell))));
@@ -35,9 +40,10 @@ export function splitHeader(filePath: string, rows: TableRow[], columns: string[
   const problems: string[] = [];
   const columnIndexes = new Map<string, number>();
   matchColumns(header).forEach((column, index) => {
-    if (header.cells[index] === '') return;
-    const prefix = `${filePath}:${header.rowNumber}: Column ${JSON.stringify(header.cells[index])}`;
-    if (column === undefined) problems.push(`${prefix} is unknown. Expected one of ${columns.join(', ')}`);
+    const name = String(header.cells[index]);
+    if (name === '' || ignoredColumns.map(foldName).includes(foldName(name))) return;
+    const prefix = `${filePath}:${header.rowNumber}: Column ${JSON.stringify(name)}`;
+    if (column === undefined) problems.push(`${prefix} is unknown. Pass --ignore-column, or use ${columns.join(', ')}`);
     else if (columnIndexes.has(column)) problems.push(`${prefix} is repeated`);
     else columnIndexes.set(column, index);
   });

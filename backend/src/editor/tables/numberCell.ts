@@ -40,6 +40,7 @@ export function inferDecimalSeparator(cells: string[], schema: z.ZodNumber): Dec
 /** `separator` decides between the two readings of a cell such as `1.234`. */
 export function parseNumberCell(cell: string, schema: z.ZodNumber, separator?: DecimalSeparator): number {
   const [first, second] = getReadings(cell, schema);
+  if (/^[\d.,]+e[+-]?\d+$/i.test(cell)) throw new CellError('Scientific notation may be rounded. Write every digit');
   if (!first) throw new CellError('Expected a number such as 1234, 1234.5 or 1.234,5');
   if (!second || first.value === second.value || first.separator === separator) return first.value;
   if (second.separator === separator) return second.value;

@@ -22,6 +22,7 @@ export interface TableImport {
   filePath: string;
   rows: TableRow[];
   decimalSeparator?: DecimalSeparator;
+  ignoredColumns?: string[];
 }
 
 /** Gives each posting without an id its own, unless the appointment is already recorded under another. */
@@ -44,7 +45,7 @@ function mergeRow(table: TableName, { cells, values, errors }: ParsedRow, curren
 
   for (const { column, message } of findSchemaIssues(table, record)) {
     if (errors.has(column)) continue;
-    errors.set(column, column in cells ? message : `${message}, since ${getRecordKey(table, record)} is a new record`);
+    errors.set(column, column in cells ? message : `${message} (the file has no such column, and the id is new)`);
   }
   return record;
 }
@@ -56,6 +57,7 @@ export function createTableChanges(tableImport: TableImport, dataset: Dataset): 
     filePath,
     tableImport.rows,
     tableColumns[table].map(({ name }) => name),
+    tableImport.ignoredColumns,
   );
   const { columnIndexes, problems } = labelledTable;
 

@@ -20,6 +20,8 @@ export interface TableRow {
 export interface TableFileOptions {
   encoding?: string;
   sheet?: string;
+  /** Without `sheet`, a worksheet that names none of these columns is passed over. */
+  columns?: string[];
 }
 
 function cleanCell(cell: Cell): Cell {
@@ -31,16 +33,16 @@ function cleanCell(cell: Cell): Cell {
     .trim();
 }
 
-async function readRows(filePath: string, { encoding, sheet }: TableFileOptions): Promise<TableRow[]> {
+async function readRows(filePath: string, options: TableFileOptions): Promise<TableRow[]> {
   const content = await readFile(filePath);
   const extension = path.extname(filePath).toLowerCase();
   if (['.xls', '.ods', '.numbers'].includes(extension)) {
     throw new InvalidDataError([`${filePath}: ${extension} is not supported. Save the table as XLSX or CSV.`]);
   }
-  if (extension !== '.xlsx') return parseDelimitedText(filePath, decodeText(filePath, content, encoding));
+  if (extension !== '.xlsx') return parseDelimitedText(filePath, decodeText(filePath, content, options.encoding));
   // Loaded on demand, because exceljs would slow the start of every command.
   const { parseWorkbook } = await import('./workbook');
-  return parseWorkbook(filePath, content, sheet);
+  return parseWorkbook(filePath, content, options);
 }
 
 /** Reads the non-empty rows of a CSV, TSV or XLSX file, titles and header included. Text is trimmed NFC. */

@@ -1,7 +1,8 @@
 import { InvalidDataError } from '@salname/dataset/node/dataDirectory';
 import ExcelJS from 'exceljs';
 
-import type { Cell, TableRow } from './tableFile';
+import { foldName } from './foldName';
+import type { Cell, TableFileOptions, TableRow } from './tableFile';
 
 /** Excel stores a typed `2019-08` as 1 August and hides the day, so the format gives the precision. */
 function formatDate(date: Date, numberFormat = 'd'): string {
@@ -27,21 +28,8 @@ function getCellValue(cell: ExcelJS.Cell): ExcelJS.CellValue {
   return cell.type === ExcelJS.ValueType.Formula ? (cell.result ?? cell.value) : cell.value;
 }
 
-function selectSheet(filePath: string, workbook: ExcelJS.Workbook, sheetName?: string): ExcelJS.Worksheet {
-  const sheets = workbook.worksheets.filter((sheet) => sheet.state === 'visible' && sheet.actualRowCount > 0);
-  const [sheet, otherSheet] = sheets.filter(({ name }) => sheetName === undefined || name === sheetName);
-  if (sheet && !otherSheet) return sheet;
-  if (sheets.length === 0) throw new InvalidDataError([`${filePath}: The workbook is empty.`]);
-  const names = sheets.map(({ name }) => JSON.stringify(name)).join(', ');
-  throw new InvalidDataError([`${filePath}: Pass --sheet with one of ${names}.`]);
-}
-
-export async function parseWorkbook(filePath: string, content: Buffer, sheetName?: string): Promise<TableRow[]> {
-  const workbook = await new ExcelJS.Workbook().xlsx.load(new Uint8Array(content).buffer).catch(() => {
-    throw new InvalidDataError([`${filePath}: The file is not an XLSX workbook, or it is damaged or encrypted.`]);
-  });
+function readSheet(sheet: ExcelJS.Worksheet): TableRow[] {
   const rows: TableRow[] = [];
-  const sheet = selectSheet(filePath, workbook, sheetName);
   const { columnCount } = sheet;
   sheet.eachRow((row, rowNumber) => {
     const cells = Array.from({ length: columnCount }, (_, index) => row.getCell(index + 1));
@@ -52,4 +40,31 @@ export async function parseWorkbook(filePath: string, content: Buffer, sheetName
     });
   });
   return rows;
+}
+
+function hasAnyColumn(rows: TableRow[], columns: string[]): boolean {
+  const foldedNames = new Set(columns.map(foldName));
+  return rows.some(({ cells }) => cells.some((cell) => foldedNames.has(foldName(String(cell)))));
+}
+
+export async function parseWorkbook(
+  filePath: string,
+  content: Buffer,
+  { sheet: sheetName, columns }: TableFileOptions,
+): Promise<TableRow[]> {
+  const workbook = await new ExcelJS.Workbook().xlsx.load(new Uint8Array(content).buffer).catch(() => {
+    throw new InvalidDataError([`${filePath}: The file is not an XLSX workbook, or it is damaged or encrypted.`]);
+  });
+  const sheets = workbook.worksheets
+    .filter(({ state, actualRowCount }) => state === 'visible' && actualRowCount > 0)
+    .map((sheet) => ({ name: sheet.name, rows: readSheet(sheet) }));
+  if (sheets.length === 0) throw new InvalidDataError([`${filePath}: The workbook is empty.`]);
+
+  const [match, otherMatch] = sheets.filter(({ name, rows }) => {
+    if (sheetName !== undefined) return name === sheetName;
+    return sheets.length === 1 || !columns || hasAnyColumn(rows, columns);
+  });
+  if (match && !otherMatch) return match.rows;
+  const names = sheets.map(({ name }) => JSON.stringify(name)).join(', ');
+  throw new InvalidDataError([`${filePath}: Pass --sheet with one of ${names}.`]);
 }
