@@ -1,0 +1,73 @@
+/** `npm run dev`: prepares the database, then runs the backend, Metro for a phone and the browser preview. */
+import { networkInterfaces } from 'node:os';
+import path from 'node:path';
+
+import { loadEnvironmentFile } from '@salname/dataset/node/environment';
+import { EXTERNAL_DATA_DIRECTORY, REPOSITORY_ROOT } from '@salname/dataset/node/paths';
+import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
+
+import { describeFailure } from '../../backend/src/describeFailure';
+import { readSettings, type Settings } from '../../backend/src/settings';
+import { prepareDatabase } from './developmentDatabase.mjs';
+import { findLanAddress } from './lanAddress.mjs';
+import { getDevelopmentDatabaseUrl } from './postgres.mjs';
+
+/** Without these, `expo start` needs the network. */
+const EXPO_VARIABLES = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+
+/** Returns null when the backend cannot run. */
+async function prepareBackend(): Promise<Settings | null> {
+  try {
+    const settings = readSettings({ ...process.env, DATABASE_URL: getDevelopmentDatabaseUrl() });
+    await prepareDatabase(settings.databaseUrl, EXTERNAL_DATA_DIRECTORY);
+    return settings;
+  } catch (error) {
+    console.warn(`\n${describeFailure(error)}`);
+    console.warn('The app starts on its bundled data, without sync, document texts or push registration.');
+    console.warn('To run the backend, start PostgreSQL and set DATABASE_URL in .env (see .env.example).');
+    return null;
+  }
+}
+
+loadEnvironmentFile();
+const backend = await prepareBackend();
+const lanAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME || findLanAddress(networkInterfaces());
+
+function getApiUrl(hostname: string): string {
+  return process.env.EXPO_PUBLIC_API_URL || (backend ? `http://${hostname}:${backend.port}` : '');
+}
+
+const commands: ConcurrentlyCommandInput[] = [
+  {
+    name: 'phone',
+    command: 'expo start --port 8081',
+    cwd: path.join(REPOSITORY_ROOT, 'dev/phone'),
+    env: { ...EXPO_VARIABLES, EXPO_PUBLIC_API_URL: getApiUrl(lanAddress), REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress },
+    // Expo prints the QR code and reads its keys only when it owns the terminal.
+    raw: true,
+  },
+  {
+    name: 'preview',
+    command: 'npm run --silent start --workspace dev/preview',
+    env: { ...EXPO_VARIABLES, EXPO_PUBLIC_API_URL: getApiUrl('localhost') },
+  },
+];
+if (backend) {
+  commands.push({ name: 'backend', command: 'tsx backend/src/server.ts', env: { DATABASE_URL: backend.databaseUrl } });
+}
+
+console.log(`
+Browser preview  http://localhost:8082
+Phone            exp://${lanAddress}:8081
+API              ${getApiUrl(lanAddress) || 'not running'}
+`);
+
+// The first process to end decides the exit code: after Ctrl-C, the others end by a signal.
+const { result } = concurrently(commands, {
+  cwd: REPOSITORY_ROOT,
+  killOthersOn: ['success', 'failure'],
+  successCondition: 'first',
+});
+await result.catch(() => {
+  process.exitCode = 1;
+});
