@@ -1,0 +1,3 @@
+import type { BaseMapService } from '@/services/baseMap';
+
+export const previewBaseMap: BaseMapService = {};

@@ -1,0 +1,3 @@
+import type { FileCacheService } from '@/services/fileCache';
+
+export const previewFileCache: FileCacheService = {};

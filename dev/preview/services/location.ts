@@ -1,0 +1,3 @@
+import type { LocationService } from '@/services/location';
+
+export const previewLocation: LocationService = {};

@@ -1,0 +1,3 @@
+import type { PdfViewService } from '@/services/pdfView';
+
+export const previewPdfView: PdfViewService = {};

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function RelatedNewsSection(_props: { unitId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function PdfScreen(_props: { id: string }): ReactNode {
+  return null;
+}

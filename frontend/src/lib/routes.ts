@@ -1,0 +1,5 @@
+import { getUnitType } from '@salname/dataset/records/units';
+
+export function getUnitPath(unitId: string): `/provinces/${string}` | `/districts/${string}` {
+  return getUnitType(unitId) === 'province' ? `/provinces/${unitId}` : `/districts/${unitId}`;
+}

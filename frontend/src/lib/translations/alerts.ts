@@ -1,0 +1,5 @@
+const tr = {};
+
+const en: typeof tr = {};
+
+export const alerts = { tr, en };

@@ -1,0 +1,3 @@
+import type { BaseMapService } from '../baseMap';
+
+export const deviceBaseMap: BaseMapService = {};

@@ -1,0 +1,3 @@
+import type { FileCacheService } from '../fileCache';
+
+export const deviceFileCache: FileCacheService = {};

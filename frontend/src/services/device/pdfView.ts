@@ -1,0 +1,3 @@
+import type { PdfViewService } from '../pdfView';
+
+export const devicePdfView: PdfViewService = {};

@@ -1,0 +1,3 @@
+import type { PushService } from '../push';
+
+export const devicePush: PushService = {};
