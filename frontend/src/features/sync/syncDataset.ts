@@ -20,11 +20,10 @@ export const MAX_DELTA_BYTE_COUNT = 80 * 1024 * 1024;
 export type SyncProgress =
   { phase: 'checking' } | { phase: 'downloading'; receivedByteCount: number } | { phase: 'applying' };
 
-export interface SyncResult {
+/** The state is the one that the phone holds afterwards. */
+export interface SyncResult extends DatasetState {
   /** `ahead`: the phone holds a higher version than the server, and keeps it. */
   outcome: 'updated' | 'current' | 'ahead';
-  /** The version that the phone holds afterwards. */
-  version: number;
 }
 
 export interface SyncOptions {
@@ -70,16 +69,17 @@ export async function syncDataset(api: ApiService, database: Database, options: 
   options.onProgress?.({ phase: 'checking' });
   const localState = await readDatasetState(database);
   const manifest = await downloadManifest(api, localState, options);
-  if (manifest.version < localState.version) return { outcome: 'ahead', version: localState.version };
-  if (isSameState(manifest, localState)) return { outcome: 'current', version: localState.version };
+  if (manifest.version < localState.version) return { outcome: 'ahead', ...localState };
+  if (isSameState(manifest, localState)) return { outcome: 'current', ...localState };
   if (manifest.schemaVersion > SCHEMA_VERSION) {
     throw new UnsupportedSchemaError(`schemaVersion ${manifest.schemaVersion} is newer than ${SCHEMA_VERSION}`);
   }
 
   const delta = await downloadDelta(api, manifest, options);
   checkDeltaRange(delta, localState, manifest);
-  if (await applyDelta(database, localState, delta)) return { outcome: 'updated', version: delta.to };
+  const isApplied = await applyDelta(database, localState, delta);
+  if (isApplied) return { outcome: 'updated', version: delta.to, contentHash: delta.contentHash };
 
-  // Corruption recovery restored the bundle during this sync, so the delta no longer fits.
+  // The delta no longer fits: corruption recovery restored the bundle during this sync.
   return syncDataset(api, database, options);
 }
