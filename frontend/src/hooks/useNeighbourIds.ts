@@ -1,4 +1,8 @@
+import { useGeometry } from './useGeometry';
+
+const NO_IDS: string[] = [];
+
 /** Ids of the units of the same type that share a border with `unitId`. */
-export function useNeighbourIds(_unitId: string): string[] {
-  return [];
+export function useNeighbourIds(unitId: string): string[] {
+  return useGeometry('summaries').data?.[unitId]?.neighbourIds ?? NO_IDS;
 }
