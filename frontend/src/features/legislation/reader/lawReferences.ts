@@ -48,14 +48,11 @@ export function findLawReferences(text: string): (LawReference & { start: number
 
 export type ActIndex = Map<string, ReferencedAct[]>;
 
-/** Reads the laws and decrees that `paragraphs` can refer to, by number. */
-export async function readReferencedActs(dataset: SqlExecutor, paragraphs: string[]): Promise<ActIndex> {
-  const numbers = paragraphs.flatMap(findLawReferences).map(({ number }) => number);
+/** Reads the laws and decrees that a text can refer to, by number. */
+export async function readActIndex(dataset: SqlExecutor): Promise<ActIndex> {
   const acts = await dataset.query<ReferencedAct>(
     `SELECT id, number, title, docType, date, adoptionDate, isCore FROM documents
-     WHERE number IN (SELECT value FROM json_each(?)) AND +section = 'legislation'
-       AND docType IN ('law', 'presidential_decree', 'other')`,
-    [JSON.stringify(numbers)],
+     WHERE section = 'legislation' AND docType IN ('law', 'presidential_decree', 'other') AND number IS NOT NULL`,
   );
   const actIndex: ActIndex = new Map();
   for (const act of acts) actIndex.set(act.number as string, [...(actIndex.get(act.number as string) ?? []), act]);

@@ -3,12 +3,12 @@ import { openNodeConnection } from '@salname/dataset/node/sqliteConnection';
 import { createFictionalLaw, FICTIONAL_LAW_TEXT } from '../../../../../dev/testing/fictionalLaw';
 import { storeText } from '../store/downloadTexts';
 import { readBlocks, readStoredText } from '../store/readText';
-import { openTextDatabase } from '../store/textDatabase';
+import { createTextDatabase } from '../store/textDatabase';
 import type { StoredText } from '../store/types';
 import { type ReadingRequest, resolveReadingTarget } from './readingTarget';
 
 async function resolveRequest(request: ReadingRequest, source = FICTIONAL_LAW_TEXT) {
-  const database = await openTextDatabase({ openConnection: async () => openNodeConnection(':memory:') });
+  const database = createTextDatabase({ openConnection: async () => openNodeConnection(':memory:') });
   await storeText(database, createFictionalLaw(), Buffer.from(source));
   const text = (await readStoredText(database, 'kanun-9901')) as StoredText;
   const { blockIndex, highlight, missing } = await resolveReadingTarget(database, text, request);

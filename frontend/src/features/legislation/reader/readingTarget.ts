@@ -11,6 +11,10 @@ export interface ReadingRequest {
   clause?: string;
   /** A block index, from a search match. */
   paragraph?: string;
+  /** The comma-separated words to highlight in that block. */
+  terms?: string;
+  /** Opens the table of contents. */
+  contents?: string;
 }
 
 export interface Highlight {
@@ -95,4 +99,15 @@ export async function resolveReadingTarget(
     highlight,
     missing: highlight ? null : 'clause',
   };
+}
+
+const SERIES_NAMES: Record<string, string> = { ek: 'Ek', gecici: 'Geçici', mukerrer: 'Mükerrer' };
+const MAX_NAME_LENGTH = 40;
+
+/** Spells a request as a heading: `gecici-3` gives `Geçici Madde 3`. */
+export function formatRequestedName({ article = '', clause }: ReadingRequest): string {
+  const words = article.split('-');
+  const number = words.pop();
+  const name = [...words.map((word) => SERIES_NAMES[word] ?? word), 'Madde', number].join(' ');
+  return (clause ? `${name}/${clause}` : name).slice(0, MAX_NAME_LENGTH);
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { openBundledDatabase } from '../../../../../dev/testing/databases';
-import { findLawReferences, readReferencedActs, resolveLawReference } from './lawReferences';
+import { findLawReferences, readActIndex, resolveLawReference } from './lawReferences';
 import { splitSpans } from './spans';
 
 describe('spans', () => {
@@ -53,7 +53,7 @@ describe('law references', () => {
     ['ekli 3 sayılı cetvelde ve bu Kanunda', []],
     ['2010/657 sayılı Kanun', []],
   ])('%s links to %j', async (text, expectedIds) => {
-    const actIndex = await readReferencedActs(dataset, [text]);
+    const actIndex = await readActIndex(dataset);
     expect(findLawReferences(text).map((reference) => resolveLawReference(reference, actIndex))).toEqual(expectedIds);
   });
 });

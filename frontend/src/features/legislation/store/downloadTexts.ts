@@ -7,6 +7,7 @@ import type { ApiService } from '@/services/api';
 
 import { parseLegalText } from '../parser/parseLegalText';
 import { readStoredText, readStoredTexts } from './readText';
+import type { StoredText } from './types';
 import { removeTexts, writeText } from './writeText';
 
 const MAX_TEXT_BYTE_COUNT = 8_000_000;
@@ -25,7 +26,7 @@ export function hasPublishedText(document: LegalDocument): document is Published
 export async function storeText(textDatabase: Database, document: PublishedDocument, bytes: Uint8Array): Promise<void> {
   const sections = await parseLegalText(new TextDecoder().decode(bytes), document);
   const { id: documentId, textSha256: sha256, textAsOfDate: asOfDate, textQuality: quality } = document;
-  await writeText(textDatabase, { documentId, sha256, byteCount: bytes.length, asOfDate, quality }, sections);
+  await writeText(textDatabase, { documentId, sha256, asOfDate, quality }, sections);
 }
 
 /** Downloads, verifies and stores a text. On any failure the previous version stays. */
@@ -46,18 +47,29 @@ export async function downloadText(
 /** `automatic` is the core texts, and the stored texts that have changed. */
 export type DownloadScope = 'automatic' | 'all';
 
-/** Smallest first, so that an interrupted download has stored the most texts. */
+/** Core texts first, then smallest first, so that an interrupted download has stored what matters most. */
+export async function readPublishedDocuments(dataset: SqlExecutor): Promise<PublishedDocument[]> {
+  const clause = 'WHERE textSha256 IS NOT NULL AND duplicateOfId IS NULL ORDER BY isCore DESC, textByteCount';
+  return (await readRecords(dataset, 'documents', clause)).filter(hasPublishedText);
+}
+
+export function selectPendingDocuments(
+  documents: PublishedDocument[],
+  storedTexts: StoredText[],
+  scope: DownloadScope,
+): PublishedDocument[] {
+  const storedHashes = new Map(storedTexts.map(({ documentId, sha256 }) => [documentId, sha256]));
+  return documents
+    .filter(({ id, isCore }) => scope === 'all' || isCore || storedHashes.has(id))
+    .filter(({ id, textSha256 }) => storedHashes.get(id) !== textSha256);
+}
+
 export async function listPendingDocuments(
   dataset: SqlExecutor,
   textDatabase: SqlExecutor,
   scope: DownloadScope,
 ): Promise<PublishedDocument[]> {
-  const storedHashes = new Map((await readStoredTexts(textDatabase)).map((text) => [text.documentId, text.sha256]));
-  const clause = 'WHERE textSha256 IS NOT NULL AND duplicateOfId IS NULL ORDER BY isCore DESC, textByteCount';
-  return (await readRecords(dataset, 'documents', clause))
-    .filter(hasPublishedText)
-    .filter(({ id, isCore }) => scope === 'all' || isCore || storedHashes.has(id))
-    .filter(({ id, textSha256 }) => storedHashes.get(id) !== textSha256);
+  return selectPendingDocuments(await readPublishedDocuments(dataset), await readStoredTexts(textDatabase), scope);
 }
 
 function isFaultOfOneText(error: unknown): boolean {

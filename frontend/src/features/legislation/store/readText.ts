@@ -28,6 +28,14 @@ export function readStoredTexts(database: SqlExecutor): Promise<StoredText[]> {
   return database.query<StoredText>('SELECT * FROM texts');
 }
 
+/** The size of the file, with its search index. */
+export async function readStoreByteCount(database: SqlExecutor): Promise<number> {
+  const [row] = await database.query<{ byteCount: number }>(
+    'SELECT page_count * page_size AS byteCount FROM pragma_page_count, pragma_page_size',
+  );
+  return row?.byteCount ?? 0;
+}
+
 export async function readStoredText(database: SqlExecutor, documentId: string): Promise<StoredText | null> {
   const [text] = await database.query<StoredText>('SELECT * FROM texts WHERE documentId = ?', [documentId]);
   return text ?? null;

@@ -19,7 +19,7 @@ export interface BlockMatch {
   block: Block;
 }
 
-function splitTerms(query: string): string[] {
+export function splitTerms(query: string): string[] {
   return normalizeSearchText(query).split(' ').filter(Boolean).slice(0, MAX_TERM_COUNT);
 }
 

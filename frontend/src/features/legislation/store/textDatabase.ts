@@ -17,7 +17,6 @@ const SCHEMA_SQL = `
     firstBlockId INTEGER PRIMARY KEY,
     documentId TEXT NOT NULL UNIQUE,
     sha256 TEXT NOT NULL,
-    byteCount INTEGER NOT NULL,
     asOfDate TEXT,
     quality TEXT,
     blockCount INTEGER NOT NULL
@@ -43,7 +42,9 @@ const SCHEMA_SQL = `
 /** A released migration never changes. After a parser change, append one that empties the tables. */
 const TEXT_MIGRATIONS: Migration[] = [(transaction) => transaction.executeScript(SCHEMA_SQL)];
 
-export async function openTextDatabase(storage: Pick<DatabaseStorage, 'openConnection'>): Promise<Database> {
+type TextStorage = Pick<DatabaseStorage, 'openConnection'>;
+
+async function openMigratedDatabase(storage: TextStorage): Promise<Database> {
   const database = createDatabase(await storage.openConnection(TEXT_FILE_NAME));
   try {
     // Takes effect only before the first table exists; it returns the space of removed texts to the phone.
@@ -54,4 +55,24 @@ export async function openTextDatabase(storage: Pick<DatabaseStorage, 'openConne
     await database.close();
     throw error;
   }
+}
+
+/** Opens the file on first use, so that a launch does not wait for it. A failed open is retried by the next call. */
+export function createTextDatabase(storage: TextStorage): Database {
+  let opening: Promise<Database> | null = null;
+
+  function getDatabase(): Promise<Database> {
+    opening ??= openMigratedDatabase(storage).catch((error: unknown) => {
+      opening = null;
+      throw error;
+    });
+    return opening;
+  }
+
+  return {
+    query: async (sql, parameters) => (await getDatabase()).query(sql, parameters),
+    executeScript: async (sql) => (await getDatabase()).executeScript(sql),
+    runTransaction: async (work) => (await getDatabase()).runTransaction(work),
+    close: async () => (await opening)?.close(),
+  };
 }

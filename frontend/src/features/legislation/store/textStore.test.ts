@@ -15,7 +15,7 @@ import {
 } from './downloadTexts';
 import { readBlocks, readStoredText, readStoredTexts } from './readText';
 import { findInText, searchTexts } from './searchTexts';
-import { openTextDatabase } from './textDatabase';
+import { createTextDatabase } from './textDatabase';
 import type { StoredText } from './types';
 import { removeTexts } from './writeText';
 
@@ -37,7 +37,7 @@ beforeEach(async () => {
     const body = bodies.get(request.url ?? '');
     response.writeHead(body ? 200 : 404).end(body);
   });
-  textDatabase = await openTextDatabase({ openConnection: async () => openNodeConnection(':memory:') });
+  textDatabase = createTextDatabase({ openConnection: async () => openNodeConnection(':memory:') });
   services = { api: createNodeApi(server.url), textDatabase };
 });
 

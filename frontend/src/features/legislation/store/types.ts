@@ -6,7 +6,6 @@ export interface StoredText {
   firstBlockId: number;
   documentId: string;
   sha256: string;
-  byteCount: number;
   /** Of the stored version, which can be older than the document record's. */
   asOfDate: LegalDocument['textAsOfDate'];
   quality: LegalDocument['textQuality'];

@@ -86,7 +86,7 @@ async function deleteText(transaction: SqlExecutor, documentId: string): Promise
 /** Stores a parsed text in one transaction, which also removes the document's previous text. */
 export async function writeText(
   database: Database,
-  { documentId, sha256, byteCount, asOfDate, quality }: Omit<StoredText, 'firstBlockId' | 'blockCount'>,
+  { documentId, sha256, asOfDate, quality }: Omit<StoredText, 'firstBlockId' | 'blockCount'>,
   sections: Section[],
 ): Promise<void> {
   const { sectionRows, blockRows } = await createRows(sections);
@@ -94,11 +94,10 @@ export async function writeText(
     const [last] = await transaction.query<{ id: number | null }>('SELECT max(firstBlockId) AS id FROM texts');
     const firstBlockId = (last?.id ?? 0) + BLOCK_ID_STRIDE;
     await deleteText(transaction, documentId);
-    await transaction.query('INSERT INTO texts VALUES (?, ?, ?, ?, ?, ?, ?)', [
+    await transaction.query('INSERT INTO texts VALUES (?, ?, ?, ?, ?, ?)', [
       firstBlockId,
       documentId,
       sha256,
-      byteCount,
       asOfDate,
       quality,
       blockRows.length,

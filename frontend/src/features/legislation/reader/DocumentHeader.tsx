@@ -1,0 +1,94 @@
+import type { LegalDocument } from '@salname/dataset/records/documents';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { RowCard } from '@/components/Card';
+import { HeaderCard } from '@/components/HeaderCard';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { FootnoteRow } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
+import { spacing } from '@/lib/theme';
+
+import { formatDocumentKind, formatDocumentNumber, hasPdf } from '../documentLabels';
+import { formatCitation } from './citation';
+import { useCopyText } from './useQuotation';
+
+const MAX_LARGE_TITLE_LENGTH = 24;
+
+export function DocumentHeader({ document }: { document: LegalDocument }): ReactNode {
+  const { t } = useTranslation('legislation');
+  const { formatDate } = useFormatter();
+  const { id, number, title, date, gazetteNumber } = document;
+  const dateText = date ? formatDate(date) : t('undated');
+  return (
+    <HeaderCard
+      accent="legislation"
+      overline={[formatDocumentKind(document, t), number && formatDocumentNumber(number, t)]
+        .filter(Boolean)
+        .join(' · ')}
+      title={title}
+      titleVariant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+      subtitle={gazetteNumber ? t('gazetteIssue', { date: dateText, number: gazetteNumber }) : dateText}
+    >
+      {hasPdf(document) && (
+        <Button variant="onDark" icon="document-outline" label={t('openPdf')} href={`/documents/${id}/pdf`} />
+      )}
+    </HeaderCard>
+  );
+}
+
+export function DocumentDetails({ document }: { document: LegalDocument }): ReactNode {
+  const { t } = useTranslation('legislation');
+  const { formatDate } = useFormatter();
+  const openUrl = useOpenUrl();
+  const copyText = useCopyText();
+  const { adoptionDate, issuer, sourceUrl } = document;
+  const facts = [
+    { label: t('details.issuer'), value: issuer },
+    { label: t('details.adoptionDate'), value: adoptionDate && formatDate(adoptionDate, 'long') },
+  ].filter(({ value }) => value);
+  return (
+    <RowCard>
+      {facts.map(({ label, value }) => (
+        <View key={label} accessible style={styles.fact}>
+          <Text variant="caption">{label}</Text>
+          <Text variant="control" style={styles.value}>
+            {value}
+          </Text>
+        </View>
+      ))}
+      {sourceUrl && (
+        <ListRow
+          role="link"
+          title={t('officialPage')}
+          subtitle={/\/\/(?:www\.)?([^/]+)/.exec(sourceUrl)?.[1]}
+          trailing={<Icon name="open-outline" size={19} />}
+          onPress={() => openUrl(sourceUrl)}
+        />
+      )}
+      <ListRow
+        title={t('details.copyCitation')}
+        trailing={<Icon name="copy-outline" size={19} />}
+        onPress={() => void copyText(formatCitation({ document, t, formatDate }), t('details.citationCopied'))}
+      />
+      <FootnoteRow message={t('details.disclaimer')} />
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
+  value: { flexShrink: 1 },
+});
