@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { slug, unitId } from './records/fields';
 import { getUnitType } from './records/units';
-import type { TableName } from './tables';
 
 export const ALERT_TOPICS = ['appointments', 'legislation', 'gazette', 'news'] as const;
 export const DEVICE_PLATFORMS = ['ios', 'android'] as const;
@@ -38,7 +37,7 @@ export type DevicePlatform = (typeof DEVICE_PLATFORMS)[number];
 export type AlertPayload = z.infer<typeof alertPayloadSchema>;
 export type DeviceRegistration = z.infer<typeof deviceRegistrationSchema>;
 
-export function getAlertTargetTable({ type, id }: AlertPayload): TableName {
+export function getAlertTargetTable({ type, id }: AlertPayload): 'news' | 'documents' | 'provinces' | 'districts' {
   if (type === 'unit') return getUnitType(id) === 'province' ? 'provinces' : 'districts';
   return type === 'document' ? 'documents' : 'news';
 }

@@ -1,3 +1,1 @@
-export function createFakePush() {
-  return {};
-}
+export { createFakePush } from '../../push/fakePush';

@@ -1,1 +1,7 @@
-export function useAlerts(): void {}
+import { useAlertNavigation } from './useAlertNavigation';
+import { useDeviceRegistration } from './useDeviceRegistration';
+
+export function useAlerts(): void {
+  useDeviceRegistration();
+  useAlertNavigation();
+}
