@@ -1,3 +1,3 @@
 import type { BaseMapService } from '@/services/baseMap';
 
-export const previewBaseMap: BaseMapService = {};
+export const previewBaseMap: BaseMapService = { components: null };
