@@ -5,8 +5,10 @@ import path from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { GENERATED_ASSETS_DIRECTORY, REPOSITORY_ROOT } from '@salname/dataset/node/paths';
 import type { Database } from '@salname/dataset/sqlite/database';
-import { act, configure } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { act, configure, render } from '@testing-library/react-native';
+import { ExpoRoot, usePathname, useUnstableGlobalHref } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { useLayoutEffect } from 'react';
 import { Dimensions } from 'react-native';
 
 import { openDataset } from '@/database/openDataset';
@@ -14,6 +16,7 @@ import { type Services, ServicesContext } from '@/services/services';
 import { useFavourites } from '@/state/favourites';
 import { type Settings, useSettings } from '@/state/settings';
 
+import RootLayout, { ErrorBoundary, unstable_settings } from '../../frontend/app/_layout';
 import { BUNDLED_DATABASE_PATH } from './databases';
 import { createFileStorage } from './fileStorage';
 import { createNodeApi } from './nodeApi';
@@ -27,6 +30,20 @@ export const PHONE_WINDOW = { width: 390, height: 844 };
 export const TABLET_WINDOW = { width: 1180, height: 820 };
 
 configure({ asyncUtilTimeout: 20_000 });
+
+const route = { pathname: '', href: '' };
+
+function ObservedRootLayout() {
+  const pathname = usePathname();
+  const href = useUnstableGlobalHref();
+  useLayoutEffect(() => void Object.assign(route, { pathname, href }));
+  return <RootLayout />;
+}
+
+const routeContext = getMockContext({
+  appDir: path.join(REPOSITORY_ROOT, 'frontend/app'),
+  overrides: { _layout: { default: ObservedRootLayout, ErrorBoundary, unstable_settings } },
+});
 
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'salname-'));
 afterAll(() => rmSync(temporaryDirectory, { recursive: true, force: true }));
@@ -94,12 +111,11 @@ export async function renderApp(url: string, options: RenderOptions = {}) {
   useSettings.setState({ language });
   setWindowSize(windowSize);
 
-  const router = await renderRouter(path.join(REPOSITORY_ROOT, 'frontend/app'), {
-    initialUrl: url,
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
-  });
-  // renderRouter turns fake timers on, but SQLite files and loopback servers run in real time.
-  await act(async () => jest.runOnlyPendingTimers());
-  jest.useRealTimers();
-  return { router, services };
+  // expo-router's renderRouter turns fake timers on, but SQLite files and loopback servers run in real time.
+  const { unmount } = await render(
+    <ServicesContext value={services}>
+      <ExpoRoot context={routeContext} location={url} />
+    </ServicesContext>,
+  );
+  return { router: { getPathname: () => route.pathname, getPathnameWithParams: () => route.href }, services, unmount };
 }
