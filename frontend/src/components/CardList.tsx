@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, radii } from '@/lib/theme';
@@ -21,12 +21,17 @@ export function CardListItem({ isFirst, isLast, children }: CardListItemProps): 
 interface CardListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
   data: Item[];
   renderRow: (item: Item, index: number) => ReactNode;
+  /** The list returns to the top when this changes. */
+  scrollResetKey?: unknown;
 }
 
-/** A virtualized list that looks like one card. Change its `key` to return to the top. */
-export function CardList<Item>({ data, renderRow, ...props }: CardListProps<Item>): ReactNode {
+/** A virtualized list that looks like one card. */
+export function CardList<Item>({ data, renderRow, scrollResetKey, ...props }: CardListProps<Item>): ReactNode {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
   return (
     <FlashList
+      ref={listRef}
       data={data}
       renderItem={({ item, index }) => (
         <CardListItem isFirst={index === 0} isLast={index === data.length - 1}>

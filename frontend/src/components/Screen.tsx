@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
-import { type ReactNode, useContext } from 'react';
+import { type ReactNode, type Ref, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, type ScrollViewProps, View, type ViewStyle } from 'react-native';
+import { ScrollView, type ScrollViewInstance, type ScrollViewProps, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ListPaneContext, useBottomInset } from '@/hooks/useLayout';
@@ -67,7 +67,10 @@ export function useContentPadding(): Pick<ViewStyle, 'paddingHorizontal' | 'padd
   return { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: useBottomInset() + spacing.xl };
 }
 
-export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+export function ScrollContent({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollViewInstance> }): ReactNode {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -11,7 +11,7 @@ import {
 
 import { type AccentName, createThemedStyles, fonts, radii, spacing, useTheme } from '@/lib/theme';
 
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
@@ -20,11 +20,12 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   /** Also the accessibility label. */
   placeholder: string;
   accent?: AccentName;
+  icon?: IconName;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInputInstance>;
 }
 
-export function SearchField({ accent = 'primary', style, ...props }: SearchFieldProps): ReactNode {
+export function SearchField({ accent = 'primary', icon = 'search', style, ...props }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { accents, colors, isDark } = useTheme();
@@ -32,7 +33,7 @@ export function SearchField({ accent = 'primary', style, ...props }: SearchField
   const { color } = accents[accent];
   return (
     <View style={[styles.field, isFocused && { borderColor: color }, style]}>
-      <Icon name="search" size={19} color={isFocused ? color : colors.secondaryText} />
+      <Icon name={icon} size={19} color={isFocused ? color : colors.secondaryText} />
       <TextInput
         aria-label={props.placeholder}
         autoCapitalize="none"

@@ -76,7 +76,7 @@ export function OptionSheet<Value>({ title, options, value, onChange, onClose }:
     <Sheet title={title} onClose={onClose} isTall>
       <SearchField value={query} onChangeText={setQuery} placeholder={t('tabs.search')} style={styles.field} />
       {matches.length > 0 ? (
-        <CardList key={query} data={matches} renderRow={renderOption} />
+        <CardList scrollResetKey={query} data={matches} renderRow={renderOption} />
       ) : (
         <NoMatchesState onReset={() => setQuery('')} />
       )}

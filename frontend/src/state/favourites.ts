@@ -4,11 +4,20 @@ import { persist } from 'zustand/middleware';
 
 import { getPersistOptions } from './persistence';
 
+/** What a reader saw of a unit. It is stored, so that a later change can be named. */
+export interface UnitSnapshot {
+  holderId: string | null;
+  population: number;
+  populationYear: number;
+  newsIds: string[];
+}
+
 export interface Favourite {
   unitType: UnitType;
   unitId: string;
   /** Milliseconds since the epoch. */
   addedAt: number;
+  viewedSnapshot?: UnitSnapshot;
 }
 
 interface FavouritesState {
@@ -20,13 +29,24 @@ export const useFavourites = create<FavouritesState>()(
   persist((): FavouritesState => ({ favourites: [] }), getPersistOptions('favourites')),
 );
 
-/** Passing the original `addedAt` restores a removed favourite to its position. */
-export function addFavourite(unitId: string, addedAt = Date.now()): void {
+/** Inserts by `addedAt`, so an undo returns a favourite to its position. A duplicate is ignored. */
+export function insertFavourite(favourite: Favourite): void {
   useFavourites.setState(({ favourites }) => {
-    if (favourites.some((favourite) => favourite.unitId === unitId)) return { favourites };
-    const favourite = { unitType: getUnitType(unitId), unitId, addedAt };
+    if (favourites.some(({ unitId }) => unitId === favourite.unitId)) return { favourites };
     return { favourites: [favourite, ...favourites].sort((first, second) => second.addedAt - first.addedAt) };
   });
+}
+
+export function addFavourite(unitId: string): void {
+  insertFavourite({ unitType: getUnitType(unitId), unitId, addedAt: Date.now() });
+}
+
+export function setViewedSnapshot(unitId: string, viewedSnapshot: UnitSnapshot): void {
+  useFavourites.setState(({ favourites }) => ({
+    favourites: favourites.map((favourite) =>
+      favourite.unitId === unitId ? { ...favourite, viewedSnapshot } : favourite,
+    ),
+  }));
 }
 
 export function removeFavourite(unitId: string): void {

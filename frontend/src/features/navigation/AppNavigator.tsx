@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAlerts } from '@/features/alerts/useAlerts';
+import { useInitialSnapshots } from '@/features/favourites/useUnitSnapshots';
 import { useCoreTextDownload } from '@/features/legislation/useCoreTextDownload';
 import { useAutomaticSync } from '@/features/sync/useAutomaticSync';
 import { ListPaneContext, useIsWide } from '@/hooks/useLayout';
@@ -14,15 +15,20 @@ import { getNextPaneLayout, INITIAL_PANE_LAYOUT } from './paneLayout';
 import { SideRail } from './SideRail';
 import { ToastHost } from './ToastHost';
 
+/** A component of its own, so that the state behind these effects does not re-render the navigator. */
+function BackgroundEffects(): null {
+  useAutomaticSync();
+  useCoreTextDownload();
+  useAlerts();
+  useInitialSnapshots();
+  return null;
+}
+
 /**
  * One stack holds every route. A wide window adds the rail and the list pane beside it, so
  * resizing never changes the navigation state.
  */
 export function AppNavigator(): ReactNode {
-  useAutomaticSync();
-  useCoreTextDownload();
-  useAlerts();
-
   const styles = useStyles();
   const isWide = useIsWide();
   const pathname = usePathname();
@@ -48,6 +54,7 @@ export function AppNavigator(): ReactNode {
         <Stack screenOptions={{ headerShown: false, animation: hasAnimation ? 'default' : 'none' }} />
       </View>
       <ToastHost />
+      <BackgroundEffects />
     </View>
   );
 }

@@ -1,5 +1,133 @@
-const tr = {};
+const tr = {
+  title: 'Kurum',
+  list: {
+    title: 'Kurumlar',
+    placeholder: 'Kurum, il veya ilçe adı',
+    count_one: '{{value}} kurum',
+    count_other: '{{value}} kurum',
+    sort: { name: 'A–Z', plate: 'Plaka' },
+  },
+  type: 'Tür',
+  about: 'Hakkında',
+  unit: 'Bulunduğu yer',
+  servedUnit: 'Hizmet verdiği il',
+  record: 'Kayıt',
+  turkishName: 'Türkçe adı',
+  sourceDate: 'Kaynak tarihi',
+  unknown: 'Bilinmiyor',
+  website: 'İnternet sitesi',
+  unverifiedWebsite: 'Adres, standart kalıptan türetildi; doğrulanmadı.',
+  nameBasis: {
+    listed: 'Ad, kaynak listedeki gibidir. Açıklama, kurum türünü anlatır.',
+    derived: 'Ad, yer adından ve kurum türünden türetildi. Açıklama, kurum türünü anlatır.',
+  },
+  types: {
+    governorship: 'Valilik',
+    district_governorship: 'Kaymakamlık',
+    metropolitan_municipality: 'Büyükşehir belediyesi',
+    provincial_municipality: 'İl belediyesi',
+    district_municipality: 'İlçe belediyesi',
+    town_municipality: 'Belde belediyesi',
+    special_provincial_administration: 'İl özel idaresi',
+    water_administration: 'Su ve kanalizasyon idaresi',
+    disaster_directorate: 'Afet ve acil durum müdürlüğü',
+    development_agency: 'Kalkınma ajansı',
+    regional_court: 'Bölge adliye mahkemesi',
+    courthouse: 'Adliye',
+    university: 'Yükseköğretim kurumu',
+    state_hospital: 'Kamu hastanesi',
+  },
+  subtypes: {
+    state: 'Devlet üniversitesi',
+    foundation: 'Vakıf üniversitesi',
+    foundation_vocational_school: 'Vakıf meslek yüksekokulu',
+  },
+  descriptions: {
+    governorship: '{{unit}} ilinin genel idaresini yürüten makam. Başında vali bulunur.',
+    district_governorship:
+      'İlçenin ({{unit}}) genel idaresini yürüten makam. Başında kaymakam bulunur ve valiliğe bağlıdır.',
+    metropolitan_municipality:
+      'Sınırları {{unit}} ilinin mülki sınırları olan, ilçe belediyeleri arasında koordinasyonu sağlayan mahallî idare.',
+    provincial_municipality:
+      '{{unit}} il merkezinde yaşayanların mahallî müşterek ihtiyaçlarını karşılayan mahallî idare.',
+    district_municipality: 'İlçede ({{unit}}) belediye hizmetlerini yürüten mahallî idare.',
+    town_municipality: 'İlçe ({{unit}}) sınırları içindeki bir beldede belediye hizmetlerini yürüten mahallî idare.',
+    special_provincial_administration:
+      '{{unit}} ili halkının mahallî müşterek ihtiyaçlarını karşılayan mahallî idare. Başı validir.',
+    water_administration:
+      '{{unit}} Büyükşehir Belediyesine bağlı olarak su ve kanalizasyon hizmetlerini yürüten idare.',
+    disaster_directorate: '{{unit}} ilinde afet ve acil durum hizmetlerini yürüten AFAD il müdürlüğü.',
+    development_agency: '{{unit}} ilinin de içinde olduğu bölgede kalkınmayı destekleyen ajans.',
+    regional_court: 'Yargı çevresi {{unit}} ilini kapsayan, adli yargıda istinaf incelemesi yapan mahkeme.',
+    courthouse: 'İlk derece adli yargı mahkemelerinin ve Cumhuriyet başsavcılığının bulunduğu adliye ({{unit}}).',
+    university: 'Merkezi {{unit}} ilinde bulunan yükseköğretim kurumu.',
+    state_hospital: 'Sağlık Bakanlığına bağlı hastane ({{unit}}).',
+  },
+};
 
-const en: typeof tr = {};
+const en: typeof tr = {
+  title: 'Institution',
+  list: {
+    title: 'Institutions',
+    placeholder: 'Turkish name, province or district',
+    count_one: '{{value}} institution',
+    count_other: '{{value}} institutions',
+    sort: { name: 'A–Z', plate: 'Plate code' },
+  },
+  type: 'Type',
+  about: 'About',
+  unit: 'Location',
+  servedUnit: 'Province served',
+  record: 'Record',
+  turkishName: 'Turkish name',
+  sourceDate: 'Source date',
+  unknown: 'Unknown',
+  website: 'Website',
+  unverifiedWebsite: 'Derived from the standard address pattern; not verified.',
+  nameBasis: {
+    listed: 'The name is as the source lists it. The description is of this type of institution.',
+    derived: 'The name is derived from the place and the type. The description is of this type of institution.',
+  },
+  types: {
+    governorship: 'Governorship',
+    district_governorship: 'District governorship',
+    metropolitan_municipality: 'Metropolitan municipality',
+    provincial_municipality: 'Provincial municipality',
+    district_municipality: 'District municipality',
+    town_municipality: 'Town municipality',
+    special_provincial_administration: 'Special provincial administration',
+    water_administration: 'Water and sewerage administration',
+    disaster_directorate: 'Disaster and emergency directorate',
+    development_agency: 'Development agency',
+    regional_court: 'Regional court of appeal',
+    courthouse: 'Courthouse',
+    university: 'Higher education institution',
+    state_hospital: 'Public hospital',
+  },
+  subtypes: {
+    state: 'State university',
+    foundation: 'Foundation university',
+    foundation_vocational_school: 'Foundation vocational school',
+  },
+  descriptions: {
+    governorship: 'The office that runs the general administration of {{unit}} Province. The governor heads it.',
+    district_governorship:
+      'The office that runs the general administration of {{unit}}. The district governor heads it, under the governorship.',
+    metropolitan_municipality:
+      'The local authority that covers all of {{unit}} Province and coordinates its district municipalities.',
+    provincial_municipality: 'The local authority that serves the provincial centre of {{unit}}.',
+    district_municipality: 'The local authority that provides municipal services in {{unit}}.',
+    town_municipality: 'The local authority that provides municipal services in a town within {{unit}}.',
+    special_provincial_administration:
+      'The local authority that meets the common local needs of {{unit}} Province. The governor heads it.',
+    water_administration: 'Provides water and sewerage services under {{unit}} Metropolitan Municipality.',
+    disaster_directorate: 'The AFAD directorate for disaster and emergency services in {{unit}} Province.',
+    development_agency: 'The agency that supports development in the region that includes {{unit}} Province.',
+    regional_court: 'The civil and criminal court of appeal whose jurisdiction includes {{unit}} Province.',
+    courthouse: 'Houses the courts of first instance and the chief public prosecutor’s office in {{unit}}.',
+    university: 'A higher education institution based in {{unit}} Province.',
+    state_hospital: 'A Ministry of Health hospital in {{unit}}.',
+  },
+};
 
 export const institutions = { tr, en };

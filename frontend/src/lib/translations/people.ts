@@ -1,5 +1,91 @@
-const tr = {};
+const tr = {
+  title: 'Mülki amir',
+  noCurrentPosting: 'Kayıtlı güncel görevi yok',
+  list: {
+    title: 'Mülki amirler',
+    placeholder: 'Ad, il veya ilçe',
+    count_one: '{{count}} kişi · Yalnızca kaynağı bilinen kayıtlar',
+    count_other: '{{count}} kişi · Yalnızca kaynağı bilinen kayıtlar',
+    sort: { name: 'A–Z', plate: 'Plaka', newest: 'Son atanan' },
+  },
+  careerMap: 'Görev yerleri haritası: {{units}}',
+  timeline: {
+    title: 'Görev geçmişi',
+    caveat: 'Yalnızca kaynağı bilinen görevler gösterilir; arada boşluk olabilir.',
+    empty: 'Vali, vali yardımcısı ya da kaymakam olarak kaynağı bilinen bir görevi yok.',
+  },
+  tenure: {
+    exact: 'Görev süresi: {{duration}}',
+    approximate: 'Görev süresi: yaklaşık {{duration}}',
+    years_one: '{{count}} yıl',
+    years_other: '{{count}} yıl',
+    months_one: '{{count}} ay',
+    months_other: '{{count}} ay',
+    days_one: '{{count}} gün',
+    days_other: '{{count}} gün',
+  },
+  predecessor: 'Selefi: {{name}}',
+  successor: 'Halefi: {{name}}',
+  sentence: {
+    current: '{{office}}: {{name}} ({{period}}). {{provenance}}. {{url}}',
+    former: '{{name}}, eski {{office}} ({{period}}). {{provenance}}. {{url}}',
+  },
+  table: {
+    name: 'Adı soyadı',
+    title: 'Unvan',
+    unit: 'Görev yeri',
+    start: 'Başlangıç',
+    end: 'Bitiş',
+    confirmed: 'Son teyit',
+    source: 'Kaynak',
+    url: 'Bağlantı',
+    unknown: 'bilinmiyor',
+  },
+};
 
-const en: typeof tr = {};
+const en: typeof tr = {
+  title: 'Administrator',
+  noCurrentPosting: 'No current post on record',
+  list: {
+    title: 'Administrators',
+    placeholder: 'Name, province or district',
+    count_one: '{{count}} person · Sourced records only',
+    count_other: '{{count}} people · Sourced records only',
+    sort: { name: 'A–Z', plate: 'Plate code', newest: 'Newest' },
+  },
+  careerMap: 'Map of posts: {{units}}',
+  timeline: {
+    title: 'Record of posts',
+    caveat: 'Only posts with a known source are shown; there may be gaps.',
+    empty: 'No sourced post as governor, deputy governor or district governor.',
+  },
+  tenure: {
+    exact: 'Time in post: {{duration}}',
+    approximate: 'Time in post: about {{duration}}',
+    years_one: '{{count}} year',
+    years_other: '{{count}} years',
+    months_one: '{{count}} month',
+    months_other: '{{count}} months',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+  },
+  predecessor: 'Predecessor: {{name}}',
+  successor: 'Successor: {{name}}',
+  sentence: {
+    current: '{{name}} is {{office}} ({{period}}). {{provenance}}. {{url}}',
+    former: '{{name}} was {{office}} ({{period}}). {{provenance}}. {{url}}',
+  },
+  table: {
+    name: 'Name',
+    title: 'Title',
+    unit: 'Unit',
+    start: 'Start',
+    end: 'End',
+    confirmed: 'Last confirmed',
+    source: 'Source',
+    url: 'Link',
+    unknown: 'unknown',
+  },
+};
 
 export const people = { tr, en };
