@@ -26,7 +26,7 @@ async function readVisibleState(database: Database) {
   return {
     state: await readDatasetState(database),
     rowHash: computeContentHash(await readDataset(database)),
-    searchResults: await Promise.all(QUERIES.map(async (query) => (await searchDataset(database, query, 100)).groups)),
+    searchResults: await Promise.all(QUERIES.map((query) => searchDataset(database, query, 100))),
   };
 }
 

@@ -10,20 +10,22 @@ export interface DeltaServerFaults {
   respondWithDelta?: RequestListener;
 }
 
-/** Answers as a backend whose latest change is `delta`, except where `faults` differs. */
-export function createDeltaHandler(delta: Delta, faults: DeltaServerFaults = {}): RequestListener {
-  const body = JSON.stringify(delta);
-  const manifest: Manifest = {
+export function createManifest(delta: Delta): Manifest {
+  return {
     version: delta.to,
     deltaUrl: `/delta/${delta.from}-${delta.to}.json`,
-    sha256: computeSha256(body),
+    sha256: computeSha256(JSON.stringify(delta)),
     contentHash: delta.contentHash,
     schemaVersion: delta.schemaVersion,
-    ...faults.manifest,
   };
+}
+
+/** Answers as a backend whose latest change is `delta`, except where `faults` differs. */
+export function createDeltaHandler(delta: Delta, faults: DeltaServerFaults = {}): RequestListener {
+  const manifest = { ...createManifest(delta), ...faults.manifest };
   const {
     respondWithManifest = (_, response) => response.end(JSON.stringify(manifest)),
-    respondWithDelta = (_, response) => response.end(body),
+    respondWithDelta = (_, response) => response.end(JSON.stringify(delta)),
   } = faults;
   return (request, response) =>
     (request.url?.startsWith('/manifest') ? respondWithManifest : respondWithDelta)(request, response);
