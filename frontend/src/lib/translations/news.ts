@@ -1,5 +1,69 @@
-const tr = {};
+const tr = {
+  title: 'Haberler',
+  kinds: { news: 'Haber', article: 'Makale' },
+  kindFilters: { news: 'Haberler', article: 'Makaleler' },
+  latest: 'Son gelişmeler',
+  searchPlaceholder: 'Haber ve makalelerde ara',
+  categories: {
+    appointment: 'Atama',
+    law: 'Kanun',
+    decree: 'Kararname',
+    regulation: 'Yönetmelik',
+    circular: 'Genelge',
+    judiciary: 'Yargı',
+    statistics: 'İstatistik',
+    boundary_change: 'Sınır değişikliği',
+    local_government: 'Yerel yönetim',
+    meeting: 'Toplantı',
+    administration: 'Mülki idare',
+  },
+  modelWritten: 'Yapay zekâ metni',
+  modelWrittenNotice: 'Bu metni, aşağıdaki kaynaklara dayanarak bir yapay zekâ modeli yazdı.',
+  turkishOnly: 'Bu metin yalnızca Türkçedir.',
+  mapLabel: 'Metinde geçen yerlerin haritası',
+  sources: 'Kaynaklar',
+  relatedUnits: 'İlgili il ve ilçeler',
+  relatedDocuments: 'İlgili belgeler',
+  relatedNews: 'Haberler ve makaleler',
+  empty: {
+    title: 'Henüz haber yok',
+    message: 'Yeni haberler veri güncellemesiyle gelir.',
+    action: 'Ayarlara git',
+  },
+};
 
-const en: typeof tr = {};
+const en: typeof tr = {
+  title: 'News',
+  kinds: { news: 'News', article: 'Article' },
+  kindFilters: { news: 'News', article: 'Articles' },
+  latest: 'Latest news',
+  searchPlaceholder: 'Search news and articles',
+  categories: {
+    appointment: 'Appointments',
+    law: 'Law',
+    decree: 'Decree',
+    regulation: 'Regulation',
+    circular: 'Circular',
+    judiciary: 'Judiciary',
+    statistics: 'Statistics',
+    boundary_change: 'Boundary change',
+    local_government: 'Local government',
+    meeting: 'Meeting',
+    administration: 'Administration',
+  },
+  modelWritten: 'Model-written',
+  modelWrittenNotice: 'An AI model wrote this text from the sources cited below.',
+  turkishOnly: 'This text is available in Turkish only.',
+  mapLabel: 'Map of the places in this text',
+  sources: 'Sources',
+  relatedUnits: 'Related provinces and districts',
+  relatedDocuments: 'Related documents',
+  relatedNews: 'News and articles',
+  empty: {
+    title: 'No news yet',
+    message: 'New items arrive with a data update.',
+    action: 'Go to settings',
+  },
+};
 
 export const news = { tr, en };

@@ -1,0 +1,86 @@
+import type { LegalDocument } from '@salname/dataset/records/documents';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowCard } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { UnitRow } from '@/components/units/UnitRow';
+import type { Unit } from '@/database/units';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
+
+import { splitSourceUrl } from './newsPresentation';
+import { useCollapsedList } from './useCollapsedList';
+
+const COLLAPSED_UNIT_COUNT = 5;
+
+export function RelatedDocumentsSection({ documents }: { documents: LegalDocument[] }): ReactNode {
+  const { t } = useTranslation('news');
+  const { formatDate } = useFormatter();
+  if (documents.length === 0) return null;
+  return (
+    <Section title={t('relatedDocuments')}>
+      <RowCard>
+        {documents.map(({ id, title, number, date }) => (
+          <ListRow
+            key={id}
+            href={`/documents/${id}`}
+            leading={<IconTile accent="legislation" icon="document-text" />}
+            title={title}
+            subtitle={[number && `No. ${number}`, date && formatDate(date)].filter(Boolean).join(' · ')}
+          />
+        ))}
+      </RowCard>
+    </Section>
+  );
+}
+
+export function RelatedUnitsSection({ units }: { units: Unit[] }): ReactNode {
+  const { t } = useTranslation('news');
+  const { visibleItems, toggleAction } = useCollapsedList(units, COLLAPSED_UNIT_COUNT);
+  if (units.length === 0) return null;
+  return (
+    <Section title={t('relatedUnits')} action={toggleAction}>
+      <RowCard>
+        {visibleItems.map((unit) => (
+          <UnitRow key={unit.id} unit={unit} />
+        ))}
+      </RowCard>
+    </Section>
+  );
+}
+
+export function SourcesSection({ urls }: { urls: string[] }): ReactNode {
+  const { t } = useTranslation('news');
+  const openUrl = useOpenUrl();
+  if (urls.length === 0) return null;
+  return (
+    <Section title={t('sources')}>
+      <RowCard>
+        {urls.map((url) => {
+          const { host, path } = splitSourceUrl(url);
+          return (
+            <ListRow
+              key={url}
+              role="link"
+              onPress={() => openUrl(url)}
+              leading={<IconTile accent="news" icon="globe-outline" />}
+              title={host}
+              trailing={<Icon name="open-outline" size={17} />}
+            >
+              {path !== '' && (
+                <Text variant="caption" numberOfLines={1}>
+                  {path}
+                </Text>
+              )}
+            </ListRow>
+          );
+        })}
+      </RowCard>
+    </Section>
+  );
+}
