@@ -1,3 +1,0 @@
-import type { PdfViewService } from '@/services/pdfView';
-
-export const previewPdfView: PdfViewService = {};

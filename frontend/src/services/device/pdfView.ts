@@ -1,3 +1,0 @@
-import type { PdfViewService } from '../pdfView';
-
-export const devicePdfView: PdfViewService = {};
