@@ -23,6 +23,8 @@ async function startServer(): Promise<void> {
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err: error, signal }) => {
     if (error) app.log.error({ stack: error.stack }, 'Stopping after an uncaught error');
     else app.log.info({ signal }, 'Stopping');
+    // `close` ends only idle connections. One with a request in flight must not be kept alive afterwards.
+    app.server.keepAliveTimeout = 1;
     await app.close();
     await pushWorker.stop();
     await database.destroy();

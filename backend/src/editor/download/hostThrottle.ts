@@ -1,5 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
-
 const REQUEST_INTERVAL_MS = 1000;
 
 export type ThrottledFetch = (url: URL, createOptions: () => RequestInit) => Promise<Response>;
@@ -13,7 +11,7 @@ export function createThrottledFetch(): ThrottledFetch {
   return (url, createOptions) => {
     const previousReadyTime = readyTimes.get(url.hostname) ?? Promise.resolve(0);
     const response = previousReadyTime.then(async (readyTime) => {
-      await setTimeout(Math.max(0, Math.ceil(readyTime - performance.now())));
+      await new Promise((resolve) => setTimeout(resolve, Math.max(0, Math.ceil(readyTime - performance.now()))));
       return fetch(url, createOptions());
     });
     const getReadyTime = (): number => performance.now() + REQUEST_INTERVAL_MS;
