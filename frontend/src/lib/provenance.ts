@@ -4,7 +4,7 @@ import type { Formatter } from './formatter';
 import { translators } from './i18n';
 
 /** `Kaynak: aa.com.tr, 3 Ara 2026 · Son teyit: 19 Ara 2026`. */
-export function describeProvenance(posting: PostingDetail, { language, formatDate }: Formatter): string {
+export function describeProvenance(posting: PostingDetail, { language, formatDate }: Formatter, separator = ' · '): string {
   const { t } = translators[language];
   const { sourcePublisher, sourceDate, observedDate, endDate } = posting;
   const hasOwnDate = sourceDate !== null && (endDate !== null || sourceDate !== observedDate);
@@ -12,5 +12,5 @@ export function describeProvenance(posting: PostingDetail, { language, formatDat
     source: hasOwnDate ? `${sourcePublisher}, ${formatDate(sourceDate)}` : sourcePublisher,
   });
   if (endDate !== null) return source;
-  return `${source} · ${observedDate ? t('posting.confirmed', { date: formatDate(observedDate) }) : t('posting.unconfirmed')}`;
+  return `${source}${separator}${observedDate ? t('posting.confirmed', { date: formatDate(observedDate) }) : t('posting.unconfirmed')}`;
 }

@@ -39,7 +39,7 @@ export function SourceRow({ posting }: { posting: PostingDetail }): ReactNode {
   return (
     <FootnoteRow
       icon="document-text-outline"
-      message={describeProvenance(posting, useFormatter())}
+      message={describeProvenance(posting, useFormatter(), '\n')}
       onPress={() => openUrl(posting.sourceUrl)}
     />
   );
