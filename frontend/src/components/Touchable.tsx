@@ -45,11 +45,10 @@ export function Touchable({ href, feedback = 'scale', style, ...props }: Touchab
   const Surface = feedback === 'scale' ? ScaleSurface : HighlightSurface;
   if (href === undefined) return <Surface role="button" baseStyle={style} {...props} />;
 
-  const { onPress, ...surfaceProps } = props;
   // In the list pane a link swaps the open detail, so that back does not replay every selection.
   return (
-    <Link href={href} replace={Boolean(listPane?.detailPath)} onPress={onPress as () => void} asChild>
-      <Surface baseStyle={style} {...surfaceProps} />
+    <Link href={href} replace={Boolean(listPane?.detailPath)} asChild>
+      <Surface baseStyle={style} {...props} />
     </Link>
   );
 }
