@@ -14,9 +14,13 @@ const SHUTDOWN_TIMEOUT_MS = 15_000;
 async function startServer(): Promise<void> {
   loadEnvironmentFile();
   const settings = readSettings(process.env);
-  const database = openDatabase(settings.databaseUrl, QUERY_TIMEOUT_MS);
-  await migrateDatabase(database);
 
+  // A migration may take longer than a request's query is allowed to.
+  const migrationDatabase = openDatabase(settings.databaseUrl);
+  await migrateDatabase(migrationDatabase);
+  await migrationDatabase.destroy();
+
+  const database = openDatabase(settings.databaseUrl, QUERY_TIMEOUT_MS);
   const app = await buildApp({ database, settings });
   const pushWorker = await startPushWorker({ database, settings, logger: app.log });
 

@@ -25,7 +25,7 @@ const settingsSchema = z
     logLevel: variables.LOG_LEVEL,
     /** Proxies whose X-Forwarded-For header sets `request.ip`. */
     trustedProxies: variables.TRUSTED_PROXIES,
-    /** How long an instance reuses its list of versions. */
+    /** How long an instance repeats a /manifest or /delta response without asking the database. */
     manifestCacheMs: variables.MANIFEST_CACHE_MS,
   }));
 

@@ -1,7 +1,8 @@
 import { SCHEMA_VERSION } from '@salname/dataset/sqlite/schema';
 import type { DatasetState, Manifest } from '@salname/dataset/sync/protocol';
 
-import { EMPTY_STATE, type History, type SyncCache } from './syncCache';
+import type { DeltaLoader } from './deltaLoader';
+import { EMPTY_STATE, type History } from './history';
 
 export interface PhoneState {
   from?: number;
@@ -17,10 +18,14 @@ function findDeltaStart({ states, latest, previous }: History, { from, fromHash 
   return state === latest ? null : state;
 }
 
-export async function createManifest(cache: SyncCache, history: History, phoneState: PhoneState): Promise<Manifest> {
+export async function createManifest(
+  loadDelta: DeltaLoader,
+  history: History,
+  phoneState: PhoneState,
+): Promise<Manifest> {
   const { latest } = history;
   const start = findDeltaStart(history, phoneState);
-  const delta = start && (await cache.getDelta(start, latest));
+  const delta = start && (await loadDelta(start, latest));
   return {
     version: latest.version,
     deltaUrl: delta && `/delta/${start.version}-${latest.version}.json?sha256=${delta.sha256}`,

@@ -1,16 +1,17 @@
 import { sha256 } from '@salname/dataset/records/fields';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 import type { RouteOptions } from '../app';
 import { computeSha256 } from '../publishing/files';
+import { createDeltaLoader } from './deltaLoader';
 import { sendError } from './errors';
+import { createHistoryLoader, EMPTY_STATE } from './history';
 import { applyCaching, sendImmutableBody } from './immutableBody';
 import { createManifest } from './manifest';
-import { createSyncCache, EMPTY_STATE, type History } from './syncCache';
+import type { ResponseCache } from './responseCache';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
-const MEMOIZED_URL_LIMIT = 1000;
 
 const versionNumber = z
   .string()
@@ -22,50 +23,34 @@ const deltaParametersSchema = z
   .object({ from: versionNumber, to: versionNumber })
   .refine(({ from, to }) => from < to, { path: ['from'], error: 'Expected a version lower than "to"' });
 
-type Resolver<Value> = (request: FastifyRequest, history: History) => Promise<Value>;
-
-/** Phones request the same few URLs, so each is resolved once for as long as `history` is cached. */
-function memoizeByUrl<Value>(resolve: Resolver<Value>): Resolver<Value> {
-  let memo = { history: undefined as History | undefined, values: new Map<string, Promise<Value>>() };
-  return (request, history) => {
-    if (memo.history !== history || memo.values.size >= MEMOIZED_URL_LIMIT) memo = { history, values: new Map() };
-    const value = memo.values.get(request.url) ?? resolve(request, history);
-    memo.values.set(request.url, value);
-    return value;
-  };
-}
-
-export async function syncRoutes(app: FastifyInstance, { database, settings }: RouteOptions): Promise<void> {
-  const cache = createSyncCache(database, settings.manifestCacheMs);
-
-  const getManifest = memoizeByUrl(async (request, history) => {
-    const json = JSON.stringify(await createManifest(cache, history, manifestQuerySchema.parse(request.query)));
-    return { json, tag: computeSha256(Buffer.from(json)) };
-  });
-
-  const findDelta = memoizeByUrl(async (request, { states }) => {
-    const { from, to } = deltaParametersSchema.parse(request.params);
-    const { sha256: expectedSha256 } = deltaQuerySchema.parse(request.query);
-    const start = states.get(from);
-    const end = states.get(to);
-    const delta = start && end && (await cache.getDelta(start, end));
-    return expectedSha256 === undefined || expectedSha256 === delta?.sha256 ? delta : undefined;
-  });
+export async function syncRoutes(
+  app: FastifyInstance,
+  { database, responseCache }: RouteOptions & { responseCache: ResponseCache },
+): Promise<void> {
+  const loadHistory = createHistoryLoader(database);
+  const loadDelta = createDeltaLoader(database);
+  app.addHook('onSend', responseCache.storeResponse);
 
   app.get('/manifest', async (request, reply) => {
-    const history = await cache.getHistory();
+    const phoneState = manifestQuerySchema.parse(request.query);
+    const history = await loadHistory();
     if (history.latest === EMPTY_STATE) return sendError(reply, 503, 'No dataset version is published yet');
-    const { json, tag } = await getManifest(request, history);
-    if (applyCaching(request, reply, tag, 'no-cache')) return reply.code(304).send();
-    reply.header('content-type', JSON_TYPE);
-    return json;
+
+    const body = Buffer.from(JSON.stringify(await createManifest(loadDelta, history, phoneState)));
+    if (applyCaching(request, reply, computeSha256(body), 'no-cache')) return reply.code(304).send();
+    return reply.type(JSON_TYPE).send(body);
   });
 
   app.get('/delta/:from-:to.json', async (request, reply) => {
-    // Another instance may have announced a version that this one has not read yet.
-    const delta =
-      (await findDelta(request, await cache.getHistory())) ?? (await findDelta(request, await cache.reloadHistory()));
-    if (!delta) return sendError(reply, 404, 'No such delta; request /manifest again');
+    const { from, to } = deltaParametersSchema.parse(request.params);
+    const { sha256: expectedSha256 } = deltaQuerySchema.parse(request.query);
+    const { states } = await loadHistory();
+    const start = states.get(from);
+    const end = states.get(to);
+    const delta = start && end && (await loadDelta(start, end));
+    if (!delta || (expectedSha256 !== undefined && expectedSha256 !== delta.sha256)) {
+      return sendError(reply, 404, `No such delta from version ${from} to ${to}; request /manifest again`);
+    }
     return sendImmutableBody(request, reply, delta, JSON_TYPE);
   });
 }

@@ -35,6 +35,7 @@ export interface Tables extends PushTables {
 export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const CONNECTION_LIFETIME_SECONDS = 60;
 
 /** Connects on first use, and again after an outage. */
 export function openDatabase(databaseUrl: string, queryTimeoutMs?: number): Database {
@@ -43,6 +44,8 @@ export function openDatabase(databaseUrl: string, queryTimeoutMs?: number): Data
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
     keepAlive: true,
+    // The pool keeps a connection whose query timed out, as after a failover that sent no reset.
+    maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
   });
   // A lost connection rejects its query and leaves the pool. Without listeners it would also end the process.
   pool.on('error', () => {});
