@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { defineConfig } from 'vitest/config';
 
-const exclude = ['**/node_modules/**', '**/*.corpus.test.ts'];
+const exclude = ['**/node_modules/**', '**/*.corpus.test.ts', '**/*.release.test.ts'];
 
 export default defineConfig({
   resolve: { alias: { '@': path.join(import.meta.dirname, 'frontend/src') } },
@@ -14,6 +14,7 @@ export default defineConfig({
       { extends: true, test: { name: 'node', include: ['{backend,dataset,dev,frontend}/**/*.test.ts'], exclude } },
       { extends: true, test: { name: 'e2e', include: ['e2e/**/*.test.ts'], exclude, fileParallelism: false } },
       { extends: true, test: { name: 'corpus', include: ['**/*.corpus.test.ts'], fileParallelism: false } },
+      { extends: true, test: { name: 'release', include: ['e2e/release/*.release.test.ts'] } },
     ],
   },
 });

@@ -1,14 +1,128 @@
 import type { ExpoConfig } from 'expo/config';
 
+const APPLICATION_ID = 'app.salname.atlas';
+const BRAND_COLOR = '#4F46E5';
+
+const LOCATION_PURPOSES = {
+  tr: 'Bulunduğunuz ilçeyi göstermek için konumunuz bir kez okunur; saklanmaz ve gönderilmez.',
+  en: 'Your location is read once to show the district that you are in. It is never stored or sent.',
+};
+
+/** Permissions that the template or a library declares and the app never uses. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
+  'READ_EXTERNAL_STORAGE',
+  'RECEIVE_BOOT_COMPLETED',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_LOCATION_BUTTON',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+/** The reasons that React Native, AsyncStorage and the Expo modules give for these APIs. */
+const ACCESSED_API_REASONS = {
+  UserDefaults: ['CA92.1'],
+  FileTimestamp: ['C617.1', '0A2A.1', '3B52.1'],
+  DiskSpace: ['E174.1', '85F4.1'],
+  SystemBootTime: ['35F9.1'],
+};
+
+const { EXPO_PUBLIC_API_URL, GOOGLE_MAPS_API_KEY, GOOGLE_SERVICES_FILE, NODE_ENV } = process.env;
+
+// Expo sets NODE_ENV for `expo export` and for the bundling step of a native release build.
+if (NODE_ENV === 'production' && !EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+  throw new Error(
+    `A release build needs EXPO_PUBLIC_API_URL set to the backend's https:// address; got "${EXPO_PUBLIC_API_URL ?? ''}"`,
+  );
+}
+
 const config: ExpoConfig = {
   name: 'Salname',
   slug: 'salname',
+  version: '1.0.0',
   scheme: 'salname',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
-  plugins: ['expo-router'],
+  icon: './assets/icons/icon.png',
+  locales: {
+    tr: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PURPOSES.tr } },
+    en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PURPOSES.en } },
+  },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
+      // Phones stay upright; tablets rotate.
+      UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+      // The push token and the random installId, stored only while alerts are on.
+      NSPrivacyCollectedDataTypes: [
+        {
+          NSPrivacyCollectedDataType: 'NSPrivacyCollectedDataTypeDeviceID',
+          NSPrivacyCollectedDataTypeLinked: false,
+          NSPrivacyCollectedDataTypeTracking: false,
+          NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+        },
+      ],
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    versionCode: 1,
+    // A restored backup would give two phones one installId, and would copy searches to the cloud.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/adaptive-foreground.png',
+      monochromeImage: './assets/icons/adaptive-foreground.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    googleServicesFile: GOOGLE_SERVICES_FILE || undefined,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+  },
+  plugins: [
+    'expo-router',
+    'expo-sqlite',
+    ['expo-localization', { supportedLocales: ['tr', 'en'] }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/icons/splash.png',
+        imageWidth: 140,
+        backgroundColor: '#F8FAFC',
+        dark: { backgroundColor: '#090E14' },
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_PURPOSES.en,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/icons/notification.png',
+        color: BRAND_COLOR,
+        defaultChannel: 'alerts',
+        sounds: ['./assets/sounds/salname_alert.wav'],
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY || undefined }],
+  ],
   experiments: { typedRoutes: true },
-  extra: { hasGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_API_KEY) },
+  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
 };
 
 export default config;
