@@ -23,8 +23,8 @@ function buildDateNumberSql(column: string): string {
 }
 
 const PROVINCE_NAMES_SQL = `province.name || ';' || ${buildAliasesSql('province')}`;
-const UNIT_LABEL_SQL = `'unitName', coalesce(district.name, province.name), 'provinceName', province.name,
-  'isCentral', coalesce(district.isCentral, 0)`;
+const UNIT_NAMES_SQL = `json_object('id', coalesce(district.id, province.id), 'name', coalesce(district.name, province.name),
+  'provinceId', province.id, 'provinceName', province.name)`;
 const UNIT_JOIN_SQL = `LEFT JOIN districts AS district ON district.id = unitId
   JOIN provinces AS province ON province.id = coalesce(district.provinceId, unitId)`;
 const INSTITUTION_RANK_SQL = `CASE type ${INSTITUTION_TYPES.map(
@@ -37,8 +37,8 @@ export const ENTRY_SOURCES: EntrySource[] = [
     groups: ['provinces'],
     tables: ['provinces'],
     sql: `SELECT ${getGroupIndex('provinces')}, id, population, name, ${buildAliasesSql('provinces')}, id, '',
-        json_object('unitName', name, 'provinceName', name, 'isCentral', 0,
-          'population', population, 'aliases', json(aliases))
+        json_object('unit', json_object('id', id, 'name', name, 'provinceId', id, 'provinceName', name),
+          'isCentral', 0, 'population', population, 'aliases', json(aliases))
       FROM provinces`,
   },
   {
@@ -46,7 +46,8 @@ export const ENTRY_SOURCES: EntrySource[] = [
     tables: ['districts', 'provinces'],
     sql: `SELECT ${getGroupIndex('districts')}, district.id, district.population, district.name,
         ${buildAliasesSql('district')}, '', ${PROVINCE_NAMES_SQL},
-        json_object(${UNIT_LABEL_SQL}, 'population', district.population, 'aliases', json(district.aliases))
+        json_object('unit', ${UNIT_NAMES_SQL}, 'isCentral', isCentral,
+          'population', district.population, 'aliases', json(district.aliases))
       FROM districts AS district JOIN provinces AS province ON province.id = district.provinceId`,
   },
   {
@@ -56,9 +57,9 @@ export const ENTRY_SOURCES: EntrySource[] = [
         (SELECT coalesce(max(CASE title WHEN 'governor' THEN 3 WHEN 'district_governor' THEN 2 ELSE 1 END), 0)
           FROM postings WHERE personId = people.id AND endDate IS NULL),
         fullName, '', '', '',
-        json_object('postings', (
-          SELECT json_group_array(json_object('id', postings.id, 'title', title, 'unitId', unitId,
-            'startDate', startDate, 'endDate', endDate, ${UNIT_LABEL_SQL}) ORDER BY postings.id)
+        json_object('photoUrl', photoUrl, 'postings', (
+          SELECT json_group_array(json_object('id', postings.id, 'title', title,
+            'startDate', startDate, 'endDate', endDate, 'unit', ${UNIT_NAMES_SQL}) ORDER BY postings.id)
           FROM postings ${UNIT_JOIN_SQL} WHERE personId = people.id))
       FROM people`,
   },
@@ -81,7 +82,7 @@ export const ENTRY_SOURCES: EntrySource[] = [
     tables: ['institutions', 'districts', 'provinces'],
     sql: `SELECT ${getGroupIndex('institutions')}, institutions.id, ${INSTITUTION_RANK_SQL} * 10000 - unitId,
         nameTr, '', '', concat_ws(';', district.name, ${PROVINCE_NAMES_SQL}),
-        json_object('type', type, 'unitId', unitId, ${UNIT_LABEL_SQL})
+        json_object('type', type, 'unit', ${UNIT_NAMES_SQL})
       FROM institutions ${UNIT_JOIN_SQL}`,
   },
   {

@@ -20,15 +20,15 @@ export function getGroupIndex(group: SearchGroup): number {
   return SEARCH_GROUPS.indexOf(group);
 }
 
-export interface UnitLabel {
-  unitName: string;
+interface UnitNames {
+  id: string;
+  name: string;
+  provinceId: string;
   provinceName: string;
-  isCentral: 0 | 1;
 }
 
-export type LabelledPosting = Pick<Posting, 'id' | 'title' | 'unitId' | 'startDate' | 'endDate'> & UnitLabel;
-
-type UnitDetails = UnitLabel & { population: number; aliases: string[] };
+type PostingSummary = Pick<Posting, 'id' | 'title' | 'startDate' | 'endDate'> & { unit: UnitNames };
+type UnitDetails = { unit: UnitNames; isCentral: 0 | 1; population: number; aliases: string[] };
 type DocumentDetails = Pick<LegalDocument, 'docType' | 'category' | 'number' | 'date'>;
 type NewsDetails = { titleEn: string | null; publishedAt: string };
 
@@ -36,10 +36,10 @@ type NewsDetails = { titleEn: string | null; publishedAt: string };
 export interface DetailsByGroup {
   provinces: UnitDetails;
   districts: UnitDetails;
-  people: { postings: LabelledPosting[] };
+  people: { photoUrl: string | null; postings: PostingSummary[] };
   legislation: DocumentDetails;
   caseLaw: DocumentDetails;
-  institutions: UnitLabel & { type: InstitutionType; unitId: string };
+  institutions: { type: InstitutionType; unit: UnitNames };
   articles: NewsDetails;
   news: NewsDetails;
 }
@@ -50,8 +50,8 @@ export interface ArticleReference {
   clause?: string;
 }
 
-export type SearchHit = {
-  [Group in SearchGroup]: {
+export type SearchHit<Groups extends SearchGroup = SearchGroup> = {
+  [Group in Groups]: {
     group: Group;
     id: string;
     name: string;
@@ -60,7 +60,7 @@ export type SearchHit = {
     rank: number;
     reference?: ArticleReference;
   };
-}[SearchGroup];
+}[Groups];
 
 export interface GroupResult {
   group: SearchGroup;

@@ -71,6 +71,11 @@ it('lists a holder of two districts once', async () => {
   expect(await findFirstNames('istanbul kaymakamı')).toEqual(['İlke Deneme']);
 });
 
+it('shows a holder of two districts with the posting that was asked for', async () => {
+  const [people] = (await searchDataset(database, 'tuzla kaymakamı')).groups;
+  expect(people?.hits[0]?.details).toMatchObject({ postings: [{ unit: { name: 'Tuzla' } }] });
+});
+
 it('shows a district without a holder, not a namesake', async () => {
   expect(await findFirstNames('selim kaymakamı')).toEqual(['Selim']);
 });

@@ -1,13 +1,20 @@
 import { findCurrentHolder } from '../postingOrder';
 import type { Posting, PostingTitle } from '../records/people';
 import type { SqlExecutor } from '../sqlite/database';
-import { getGroupIndex, type GroupResult, type SearchHit } from './groups';
+import { type DetailsByGroup, getGroupIndex, type GroupResult, type SearchHit } from './groups';
 import { getUnitGroup } from './officeQuery';
 
 type HolderRow = Pick<Posting, 'id' | 'personId' | 'title' | 'unitId' | 'startDate' | 'endDate'> & {
   name: string;
   details: string;
 };
+
+/** The hit keeps only the posting that was asked for. */
+function createHolderHit({ id: postingId, personId, name, details }: HolderRow, rank: number): SearchHit {
+  const { photoUrl, postings } = JSON.parse(details) as DetailsByGroup['people'];
+  const heldPostings = postings.filter(({ id }) => id === postingId);
+  return { group: 'people', id: personId, name, details: { photoUrl, postings: heldPostings }, rank };
+}
 
 async function readHolders(database: SqlExecutor, title: PostingTitle, units: SearchHit[]): Promise<SearchHit[]> {
   const rows = await database.query<HolderRow>(
@@ -20,13 +27,7 @@ async function readHolders(database: SqlExecutor, title: PostingTitle, units: Se
   const holders = units.flatMap(({ id: unitId, rank }) => {
     const postings = rows.filter((row) => row.unitId === unitId);
     const holder = findCurrentHolder(postings);
-    return (holder ? [holder] : postings).map(({ personId, name, details }) => ({
-      group: 'people' as const,
-      id: personId,
-      name,
-      details: JSON.parse(details),
-      rank,
-    }));
+    return (holder ? [holder] : postings).map((posting) => createHolderHit(posting, rank));
   });
   // One person can act in a second district.
   return holders.filter((holder, index) => holders.findIndex(({ id }) => id === holder.id) === index);

@@ -86,9 +86,9 @@ describe('ranking', () => {
 
   it('orders districts of one name by population, each with its province', async () => {
     expect((await findHits('yenişehir', 'districts')).map(({ details }) => details)).toMatchObject([
-      { provinceName: 'Mersin' },
-      { provinceName: 'Diyarbakır' },
-      { provinceName: 'Bursa' },
+      { unit: { provinceName: 'Mersin' } },
+      { unit: { provinceName: 'Diyarbakır' } },
+      { unit: { provinceName: 'Bursa' } },
     ]);
   });
 
@@ -150,6 +150,9 @@ describe('institutions and news', () => {
     ['ankara valiliği', 'Ankara Valiliği'],
     ['governorship of ankara', 'Ankara Valiliği'],
     ['ankara university', 'Ankara Üniversitesi'],
+    ['pendik munic', 'Pendik Belediyesi'],
+    ['bolu special prov', 'Bolu İl Özel İdaresi'],
+    ['pendik district governorship', 'Pendik Kaymakamlığı'],
     ['pendik kaymakamlık', 'Pendik Kaymakamlığı'],
   ])('%s finds %s first', async (query, name) => {
     expect((await findFirstHit(query))?.name).toBe(name);

@@ -1,3 +1,4 @@
+import type { PostingTitle } from '../records/people';
 import type { SqlExecutor } from '../sqlite/database';
 import { normalizeSearchText } from '../text/normalize';
 import { findMatches } from './findMatches';
@@ -19,6 +20,8 @@ export interface SearchResults {
   groups: GroupResult[];
   /** The normalized terms and their corrections, for `findHighlightRanges`. */
   matchedTerms: string[];
+  /** The office that the query asks about, as in `urfa valisi`. */
+  officeTitle?: PostingTitle;
 }
 
 function normalizeQuery(query: string): string {
@@ -49,5 +52,6 @@ export async function searchDataset(
 
   const matches = await findMatches(database, interpretations, corrections, Math.max(hitLimit, OFFICE_UNIT_LIMIT));
   const groups = await addOfficeHolders(database, office.title, matches);
-  return { groups: groups.map((result) => ({ ...result, hits: result.hits.slice(0, hitLimit) })), matchedTerms };
+  const limitedGroups = groups.map((result) => ({ ...result, hits: result.hits.slice(0, hitLimit) }));
+  return { groups: limitedGroups, matchedTerms, officeTitle: office.title };
 }
