@@ -44,6 +44,8 @@ const routeContext = getMockContext({
   appDir: path.join(REPOSITORY_ROOT, 'frontend/app'),
   overrides: { _layout: { default: ObservedRootLayout, ErrorBoundary, unstable_settings } },
 });
+// On a cold cache Babel needs a minute for the routes, which must not count against a test's timeout.
+routeContext.keys().forEach(routeContext);
 
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'salname-'));
 afterAll(() => rmSync(temporaryDirectory, { recursive: true, force: true }));

@@ -12,7 +12,7 @@ beforeAll(() => {
   for (const name of ['app.config.ts', 'package.json', 'assets/icons', 'assets/sounds']) {
     cpSync(path.join(REPOSITORY_ROOT, 'frontend', name), path.join(projectDirectory, name), { recursive: true });
   }
-  execFileSync('expo', ['prebuild', projectDirectory, '--no-install'], {
+  execFileSync('expo', ['prebuild', '--no-install'], { cwd: projectDirectory,
     env: { ...environment, GOOGLE_MAPS_API_KEY: 'maps-key' },
   });
 });
