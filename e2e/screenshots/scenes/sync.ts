@@ -38,12 +38,8 @@ function createScene(name: string, respond: (route: Route) => unknown, prepare?:
       stores: { settings: { lastSyncAt: Date.UTC(2026, 11, 28, 6, 41) } },
       beforeLoad: (page) => page.route(`${API_URL}/**`, respond),
     },
-    async prepare(page, pickText) {
-      await prepare?.(page, pickText);
-      await page.getByText(pickText('Veri sürümü', 'Dataset version')).evaluate((row) => {
-        row.scrollIntoView({ block: 'center' });
-      });
-    },
+    prepare,
+    height: 1500,
   };
 }
 

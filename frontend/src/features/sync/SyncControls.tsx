@@ -43,7 +43,7 @@ export function SyncControls(): ReactNode {
   const syncNow = useSyncNow();
   const notice = useSyncNotice();
 
-  // An automatic sync does not interrupt a screen reader.
+  // A screen reader announces results only once the user has asked for a sync.
   const [wasPressed, setWasPressed] = useState(false);
   const announcement = wasPressed && !isFetching ? notice?.message : undefined;
   useEffect(() => {

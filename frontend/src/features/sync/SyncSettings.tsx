@@ -26,7 +26,7 @@ export function SyncSettings(): ReactNode {
     <Section title={t('title')}>
       <RowCard>
         <ListRow
-          leading={<IconTile accent="primary" icon="layers-outline" size={36} />}
+          leading={<IconTile accent="primary" icon="layers" size={36} />}
           title={t('version', { version: state?.version ?? MISSING_VALUE })}
           subtitle={lastSyncAt === null ? t('neverSynced') : t('lastSync', { time: formatDateTime(lastSyncAt) })}
         />
