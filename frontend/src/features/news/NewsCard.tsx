@@ -41,10 +41,10 @@ export function NewsCard({
         <View style={styles.content}>
           <View style={styles.top}>
             <View style={styles.headline}>
-              <Text variant="label" color={accents[CATEGORY_STYLES[item.category].accent].text}>
+              <Text variant="label" maxFontSizeMultiplier={1.5} color={accents[CATEGORY_STYLES[item.category].accent].text}>
                 {formatUpperCase(t(`categories.${item.category}`))}
               </Text>
-              <Text variant="subheading">{title}</Text>
+              <Text variant="subheading" maxFontSizeMultiplier={1.6}>{title}</Text>
             </View>
             {variant === 'thumbnail' && <NewsCover item={item} variant="thumbnail" />}
           </View>

@@ -10,7 +10,7 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { UnitRow } from '@/components/units/UnitRow';
 import type { Unit } from '@/database/units';
-import { useFormatter } from '@/hooks/useFormatter';
+import { DocumentRow } from '@/features/legislation/library/DocumentRow';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 
 import { splitSourceUrl } from './newsPresentation';
@@ -20,19 +20,12 @@ const COLLAPSED_UNIT_COUNT = 5;
 
 export function RelatedDocumentsSection({ documents }: { documents: LegalDocument[] }): ReactNode {
   const { t } = useTranslation('news');
-  const { formatDate } = useFormatter();
   if (documents.length === 0) return null;
   return (
     <Section title={t('relatedDocuments')}>
       <RowCard>
-        {documents.map(({ id, title, number, date }) => (
-          <ListRow
-            key={id}
-            href={`/documents/${id}`}
-            leading={<IconTile accent="legislation" icon="document-text" />}
-            title={title}
-            subtitle={[number && `No. ${number}`, date && formatDate(date)].filter(Boolean).join(' · ')}
-          />
+        {documents.map((document) => (
+          <DocumentRow key={document.id} document={document} showsKind isStored={false} />
         ))}
       </RowCard>
     </Section>

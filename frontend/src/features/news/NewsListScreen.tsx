@@ -2,7 +2,7 @@ import type { NewsItem } from '@salname/dataset/records/news';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
@@ -22,8 +22,6 @@ import { type FilterableNewsItem, listNews } from './newsQueries';
 const KINDS = [null, 'news', 'article'] as const;
 const CAROUSEL_ARTICLE_COUNT = 6;
 const CAROUSEL_CARD_WIDTH = 264;
-/** Above this font scale a carousel card is too narrow, and articles join the list. */
-const CAROUSEL_MAX_FONT_SCALE = 1.3;
 
 export function NewsListScreen(): ReactNode {
   const { t } = useTranslation(['news', 'common']);
@@ -60,7 +58,6 @@ export function NewsListScreen(): ReactNode {
 function NewsList({ items }: { items: FilterableNewsItem[] }): ReactNode {
   const { t } = useTranslation('news');
   const { query, kind } = useNewsFilters();
-  const { fontScale } = useWindowDimensions();
   const contentPadding = useContentPadding();
 
   if (items.length === 0) {
@@ -80,7 +77,7 @@ function NewsList({ items }: { items: FilterableNewsItem[] }): ReactNode {
   if (matches.length === 0) return <NoMatchesState onReset={resetNewsFilters} />;
 
   const articles = matches.filter((item) => item.kind === 'article');
-  const hasCarousel = kind === null && query === '' && articles.length > 0 && fontScale <= CAROUSEL_MAX_FONT_SCALE;
+  const hasCarousel = kind === null && query === '' && articles.length > 0;
   return (
     <FlashList
       key={`${kind} ${query}`}

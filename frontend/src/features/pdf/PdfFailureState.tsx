@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -37,6 +38,7 @@ interface PdfFailureStateProps {
 
 export function PdfFailureState({ reason, source, onRetry }: PdfFailureStateProps): ReactNode {
   const { t } = useTranslation(['pdf', 'common']);
+  const router = useRouter();
   const openUrl = useOpenUrl();
   const { icon, accent, actions } = PRESENTATIONS[reason];
   // The official URL, where there is one, is last.
@@ -44,7 +46,7 @@ export function PdfFailureState({ reason, source, onRetry }: PdfFailureStateProp
   const buttons = {
     retry: { label: t('common:retry'), onPress: onRetry },
     openInBrowser: browserUrl ? { label: t('openInBrowser'), onPress: () => openUrl(browserUrl) } : null,
-    openDocument: { label: t('openDocument'), href: `/documents/${source.document.id}` as const },
+    openDocument: { label: t('openDocument'), onPress: () => router.dismissTo(`/documents/${source.document.id}`) },
   };
 
   return (

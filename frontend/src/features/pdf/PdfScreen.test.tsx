@@ -137,6 +137,25 @@ test.each([
   expect(fetch).toHaveBeenCalledTimes(downloadCount);
 });
 
+test('the offline message leads to the document', async () => {
+  const { router } = await renderApp(ROUTE);
+  await pressButton('Belge sayfasına git');
+
+  expect(router.getPathname()).toBe('/documents/kanun-5442');
+});
+
+test('an outdated copy is labelled', async () => {
+  const { databaseStorage, fileCache } = await renderPdfScreen();
+  await screen.findByTestId('pdf-view');
+  await screen.unmount();
+  await renderApp(ROUTE, {
+    services: { databaseStorage, fileCache },
+    editDataset: (database) => database.query('UPDATE documents SET pdfSha256 = ?', ['a'.repeat(64)]),
+  });
+
+  expect(await screen.findByText(/daha yeni bir sürümü var/)).toBeOnTheScreen();
+});
+
 test('a document without a PDF says so', async () => {
   await renderApp(ROUTE, { editDataset: (database) => database.query('UPDATE documents SET pdfUrl = NULL') });
 
