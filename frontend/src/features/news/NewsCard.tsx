@@ -11,58 +11,60 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { ListPaneContext } from '@/hooks/useLayout';
 import { spacing, useTheme } from '@/lib/theme';
 
-import { NewsCover } from './NewsCover';
+import { type CoverVariant, NewsCover } from './NewsCover';
 import { CATEGORY_STYLES, localizeNews } from './newsPresentation';
 
 const SUMMARY_LINE_COUNT = 3;
 
-/** An article has its cover on top; a news item has it beside the title. */
-export function NewsCard({
-  item,
-  variant = item.kind === 'article' ? 'banner' : 'thumbnail',
-  style,
-}: {
-  item: NewsItem;
-  variant?: 'thumbnail' | 'banner';
-  style?: StyleProp<ViewStyle>;
-}): ReactNode {
+export function NewsCard({ item, style }: { item: NewsItem; style?: StyleProp<ViewStyle> }): ReactNode {
+  const { color, tint } = useTheme().accents.primary;
+  const isSelected = useContext(ListPaneContext)?.detailPath === `/news/${item.id}`;
+  return (
+    <Card style={[isSelected && { borderColor: color, backgroundColor: tint }, style]}>
+      <NewsLink item={item} variant={item.kind === 'article' ? 'banner' : 'thumbnail'} />
+    </Card>
+  );
+}
+
+export function NewsLink({ item, variant }: { item: NewsItem; variant: CoverVariant }): ReactNode {
   const { t } = useTranslation('news');
   const { formatDate, formatUpperCase, language } = useFormatter();
   const { accents } = useTheme();
   const { title, summary } = localizeNews(item, language);
-  const href = `/news/${item.id}` as const;
-  const isSelected = useContext(ListPaneContext)?.detailPath === href;
-  const selectedStyle = { borderColor: accents.primary.color, backgroundColor: accents.primary.tint };
 
   return (
-    <Card style={[isSelected && selectedStyle, style]}>
-      <Touchable href={href} feedback="highlight" style={styles.link}>
-        {variant === 'banner' && <NewsCover item={item} variant="banner" />}
-        <View style={styles.content}>
-          <View style={styles.top}>
-            <View style={styles.headline}>
-              <Text variant="label" maxFontSizeMultiplier={1.5} color={accents[CATEGORY_STYLES[item.category].accent].text}>
-                {formatUpperCase(t(`categories.${item.category}`))}
-              </Text>
-              <Text variant="subheading" maxFontSizeMultiplier={1.6}>{title}</Text>
-            </View>
-            {variant === 'thumbnail' && <NewsCover item={item} variant="thumbnail" />}
+    <Touchable href={`/news/${item.id}`} feedback="highlight" style={styles.link}>
+      {variant === 'banner' && <NewsCover item={item} variant="banner" />}
+      <View style={styles.content}>
+        <View style={styles.top}>
+          <View style={styles.headline}>
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={1.5}
+              color={accents[CATEGORY_STYLES[item.category].accent].text}
+            >
+              {formatUpperCase(t(`categories.${item.category}`))}
+            </Text>
+            <Text variant="subheading" maxFontSizeMultiplier={1.6}>
+              {title}
+            </Text>
           </View>
-          <Text variant="caption" numberOfLines={SUMMARY_LINE_COUNT}>
-            {summary}
-          </Text>
-          <View style={styles.footer}>
-            <Text variant="footnote">{formatDate(item.publishedAt)}</Text>
-            {item.isModelWritten && (
-              <View style={styles.credit}>
-                <Icon name="sparkles-outline" size={13} />
-                <Text variant="footnote">{t('modelWritten')}</Text>
-              </View>
-            )}
-          </View>
+          {variant === 'thumbnail' && <NewsCover item={item} variant="thumbnail" />}
         </View>
-      </Touchable>
-    </Card>
+        <Text variant="caption" numberOfLines={SUMMARY_LINE_COUNT}>
+          {summary}
+        </Text>
+        <View style={styles.footer}>
+          <Text variant="footnote">{formatDate(item.publishedAt)}</Text>
+          {item.isModelWritten && (
+            <View style={styles.credit}>
+              <Icon name="sparkles-outline" size={13} />
+              <Text variant="footnote">{t('modelWritten')}</Text>
+            </View>
+          )}
+        </View>
+      </View>
+    </Touchable>
   );
 }
 

@@ -12,6 +12,9 @@ import { darkTheme, radii } from '@/lib/theme';
 
 import { CATEGORY_STYLES, isNationwide } from './newsPresentation';
 
+/** A banner spans the top of a card; a thumbnail sits beside its title. */
+export type CoverVariant = 'banner' | 'thumbnail';
+
 /** For a dark background: the outline of the item's place, or else its category's icon. */
 export function NewsSymbol({ item, size }: { item: NewsItem; size: number }): ReactNode {
   const { icon, accent } = CATEGORY_STYLES[item.category];
@@ -28,7 +31,7 @@ export function NewsMap({ item }: { item: NewsItem }): ReactNode {
 }
 
 /** The cover image, over a placeholder that shows while it is missing, loading or failed. */
-export function NewsCover({ item, variant }: { item: NewsItem; variant: 'thumbnail' | 'banner' }): ReactNode {
+export function NewsCover({ item, variant }: { item: NewsItem; variant: CoverVariant }): ReactNode {
   const isBanner = variant === 'banner';
   return (
     <View aria-hidden style={[styles.cover, styles[variant]]}>

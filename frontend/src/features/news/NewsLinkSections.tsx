@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '@/components/Card';
+import { ExpandableRowCard } from '@/components/ExpandableRowCard';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
@@ -14,7 +15,6 @@ import { DocumentRow } from '@/features/legislation/library/DocumentRow';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 
 import { splitSourceUrl } from './newsPresentation';
-import { useCollapsedList } from './useCollapsedList';
 
 const COLLAPSED_UNIT_COUNT = 5;
 
@@ -34,15 +34,14 @@ export function RelatedDocumentsSection({ documents }: { documents: LegalDocumen
 
 export function RelatedUnitsSection({ units }: { units: Unit[] }): ReactNode {
   const { t } = useTranslation('news');
-  const { visibleItems, toggleAction } = useCollapsedList(units, COLLAPSED_UNIT_COUNT);
   if (units.length === 0) return null;
   return (
-    <Section title={t('relatedUnits')} action={toggleAction}>
-      <RowCard>
-        {visibleItems.map((unit) => (
-          <UnitRow key={unit.id} unit={unit} />
-        ))}
-      </RowCard>
+    <Section title={t('relatedUnits')}>
+      <ExpandableRowCard
+        items={units}
+        collapsedCount={COLLAPSED_UNIT_COUNT}
+        renderRow={(unit) => <UnitRow unit={unit} />}
+      />
     </Section>
   );
 }

@@ -126,3 +126,18 @@ describe('an item', () => {
     expect(await screen.findByText('Kayıt bulunamadı')).toBeOnTheScreen();
   });
 });
+
+describe("a unit's page", () => {
+  test('it lists the news about the unit', async () => {
+    await renderApp('/districts/1376');
+
+    expect(await screen.findByText(ITEM_TITLE)).toBeOnTheScreen();
+  });
+
+  test('it has no news section without news', async () => {
+    await renderApp('/districts/1376', runSql('DELETE FROM news'));
+    await screen.findAllByText('Hafik');
+
+    expect(screen.queryByLabelText('Haberler ve makaleler')).toBeNull();
+  });
+});
