@@ -7,7 +7,7 @@ import { type LocalAlert, SAMPLE_ALERT } from '../../push/sampleAlert';
 
 declare global {
   /** For the browser's console and for tests: shows a banner in place of the system's notification. */
-  var emitAlert: (alert?: Partial<LocalAlert>) => void;
+  var emitAlert: (alert?: Partial<LocalAlert>, appState?: 'active' | 'background') => void;
 }
 
 const BANNER_STYLE = `position: fixed; inset: 12px 12px auto; z-index: 1; max-width: 420px; margin: auto;
@@ -17,7 +17,7 @@ const BANNER_STYLE = `position: fixed; inset: 12px 12px auto; z-index: 1; max-wi
 const sound = Asset.fromModule(require('../../../frontend/assets/sounds/salname_alert.wav'));
 const fakePush = createFakePush(localStorage.getItem('salname.preview.pushDenied') ? 'denied' : 'granted');
 
-globalThis.emitAlert = (alert) => {
+globalThis.emitAlert = (alert, appState = 'active') => {
   const { title, body, data } = { ...SAMPLE_ALERT, ...alert };
   const banner = document.createElement('div');
   banner.role = 'alert';
@@ -30,7 +30,7 @@ globalThis.emitAlert = (alert) => {
   document.body.append(banner);
   // A browser refuses to play sound before the first interaction with the page.
   new Audio(sound.uri).play().catch(console.warn);
-  fakePush.emitReceive(data);
+  if (appState === 'active') fakePush.emitReceive(data);
 };
 
 export const previewPush: PushService = fakePush;
