@@ -4,7 +4,7 @@ const tr = {
   mainSwitch: { title: 'Bildirim al', subtitle: 'Önemli gelişmeler yayımlandığında haberiniz olsun' },
   topics: {
     appointments: { title: 'Atamalar', subtitle: 'Vali ve kaymakam atama kararları' },
-    legislation: { title: 'Mevzuat', subtitle: 'Yeni kanun, yönetmelik ve genelgeler' },
+    legislation: { title: 'Mevzuat', subtitle: 'Kanun, yönetmelik ve genelgeler' },
     gazette: { title: 'Resmî Gazete', subtitle: 'Mülki idareyi ilgilendiren kararlar' },
     news: { title: 'Haberler', subtitle: 'İl ve ilçelerden gelişmeler' },
   },
@@ -22,12 +22,12 @@ const tr = {
 const en: typeof tr = {
   title: 'Notifications',
   channelName: 'Important developments',
-  mainSwitch: { title: 'Get alerts', subtitle: 'Hear about important developments as they are published' },
+  mainSwitch: { title: 'Get alerts', subtitle: 'Important developments, as they are published' },
   topics: {
-    appointments: { title: 'Appointments', subtitle: 'Decrees on governors and district governors' },
+    appointments: { title: 'Appointments', subtitle: 'Governors and district governors' },
     legislation: { title: 'Legislation', subtitle: 'New laws, regulations and circulars' },
-    gazette: { title: 'Official Gazette', subtitle: 'Decisions on territorial administration' },
-    news: { title: 'News', subtitle: 'Developments in provinces and districts' },
+    gazette: { title: 'Official Gazette', subtitle: 'Administrative decisions' },
+    news: { title: 'News', subtitle: 'From provinces and districts' },
   },
   privacy: 'The server keeps only a random ID, a notification address, the device type, your language and your topics.',
   denied: 'Notifications are not allowed. Allow them for Salname in the system settings, then turn alerts on again.',
