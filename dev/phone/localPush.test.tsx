@@ -3,13 +3,15 @@ import { scheduleNotificationAsync } from 'expo-notifications';
 import { SAMPLE_ALERT } from '../push/sampleAlert';
 import { localPush } from './localPush';
 
+// jest-expo imitates Expo Go, which cannot bundle the sound.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications'),
   requestPermissionsAsync: async () => ({ granted: true }),
   scheduleNotificationAsync: jest.fn(),
 }));
 
-test('posts a local notification with the custom sound once permission is granted', async () => {
+test('a development build posts a local notification with the custom sound once permission is granted', async () => {
   await localPush.requestPermission();
 
   expect(jest.mocked(scheduleNotificationAsync).mock.lastCall).toMatchObject([
