@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { loadEnv } from 'vite';
 import { defineConfig } from 'vitest/config';
 
 const exclude = ['**/node_modules/**', '**/*.corpus.test.ts', '**/*.release.test.ts'];
@@ -8,6 +9,8 @@ export default defineConfig({
   resolve: { alias: { '@': path.join(import.meta.dirname, 'frontend/src') } },
   test: {
     globals: true,
+    // Only these come from .env, so that no test can use real push credentials.
+    env: loadEnv('test', import.meta.dirname, ['DATABASE_URL', 'CHROMIUM_PATH']),
     testTimeout: 60_000,
     hookTimeout: 120_000,
     projects: [

@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.salname.atlas';
 const BRAND_COLOR = '#4F46E5';
@@ -125,4 +126,16 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
 };
 
-export default config;
+/** Firebase would otherwise request a push token at launch, before the user turns alerts on. */
+const withoutFirebaseAutoInit: ConfigPlugin = (expoConfig) =>
+  withAndroidManifest(expoConfig, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      application,
+      'firebase_messaging_auto_init_enabled',
+      'false',
+    );
+    return manifestConfig;
+  });
+
+export default withoutFirebaseAutoInit(config);

@@ -12,7 +12,8 @@ beforeAll(() => {
   for (const name of ['app.config.ts', 'package.json', 'assets/icons', 'assets/sounds']) {
     cpSync(path.join(REPOSITORY_ROOT, 'frontend', name), path.join(projectDirectory, name), { recursive: true });
   }
-  execFileSync('expo', ['prebuild', '--no-install'], { cwd: projectDirectory,
+  execFileSync('expo', ['prebuild', '--no-install'], {
+    cwd: projectDirectory,
     env: { ...environment, GOOGLE_MAPS_API_KEY: 'maps-key' },
   });
 });
@@ -46,6 +47,10 @@ describe('Android', () => {
 
   test('receives the Google Maps key', () => {
     expect(readManifest()).toContain('"com.google.android.geo.API_KEY" android:value="maps-key"');
+  });
+
+  test('requests no push token at launch', () => {
+    expect(readManifest()).toContain('"firebase_messaging_auto_init_enabled" android:value="false"');
   });
 
   test('has a monochrome adaptive icon', () => {

@@ -21,6 +21,10 @@ export interface InstitutionSummary extends Pick<Institution, 'id' | 'type' | 'n
 
 const PAGE_SIZE = 60;
 
+/** A word matches the institution's name, its unit's or its province's. */
+const WORD_CONDITION = `(instr(institutions.filterText, ?)
+  OR unitId IN (SELECT id FROM units WHERE instr(filterText || ' ' || provinceFilterText, ?)))`;
+
 export interface InstitutionPage {
   institutions: InstitutionSummary[];
   totalCount: number;
@@ -34,33 +38,25 @@ export async function listInstitutions(
 ): Promise<InstitutionPage> {
   const words = normalizeSearchText(query).split(' ').filter(Boolean);
   const conditions = [
-    ...words.map((value) => ({
-      sql: "instr(concat_ws(' ', institutions.filterText, districts.filterText, provinces.filterText), ?)",
-      value,
-    })),
-    { sql: 'type = ?', value: type },
-    { sql: 'provinces.region = ?', value: area.region },
-    { sql: 'provinces.id = ?', value: area.provinceId },
-  ].filter(({ value }) => value !== null);
-  const parameters = conditions.map(({ value }) => value);
-  const source = `institutions
-    LEFT JOIN districts ON districts.id = institutions.unitId
-    LEFT JOIN provinces ON provinces.id = coalesce(districts.provinceId, institutions.unitId)
-    WHERE ${conditions.map(({ sql }) => sql).join(' AND ') || 'true'}`;
+    ...words.map((word) => ({ sql: WORD_CONDITION, values: [word, word] })),
+    { sql: 'type = ?', values: [type] },
+    { sql: 'provinces.region = ?', values: [area.region] },
+    { sql: 'provinces.id = ?', values: [area.provinceId] },
+  ].filter(({ values }) => values[0] !== null);
+  // A window count would read every row, which the unfiltered list can avoid.
+  const totalCountSql = conditions.length > 0 ? 'count(*) OVER ()' : '(SELECT count(*) FROM institutions)';
 
-  const [institutions, [total]] = await Promise.all([
-    database.query<InstitutionSummary>(
-      `SELECT institutions.id, type, nameTr, unitId, coalesce(districts.name, provinces.name) AS unitName,
-         provinces.id AS provinceId, provinces.name AS provinceName
-       FROM ${source} ORDER BY ${sort === 'plate' ? 'provinces.id,' : ''} institutions.sortKey LIMIT ?`,
-      [...parameters, pageCount * PAGE_SIZE],
-    ),
-    database.query<{ rowCount: number }>(
-      `SELECT count(*) AS rowCount FROM ${conditions.length > 0 ? source : 'institutions'}`,
-      parameters,
-    ),
-  ]);
-  return { institutions, totalCount: total?.rowCount ?? 0 };
+  const institutions = await database.query<InstitutionSummary & { totalCount: number }>(
+    `SELECT institutions.id, type, nameTr, unitId, coalesce(districts.name, provinces.name) AS unitName,
+       provinces.id AS provinceId, provinces.name AS provinceName, ${totalCountSql} AS totalCount
+     FROM institutions
+       LEFT JOIN districts ON districts.id = institutions.unitId
+       LEFT JOIN provinces ON provinces.id = coalesce(districts.provinceId, institutions.unitId)
+     WHERE ${conditions.map(({ sql }) => sql).join(' AND ') || 'true'}
+     ORDER BY ${sort === 'plate' ? 'provinces.id,' : ''} institutions.sortKey LIMIT ?`,
+    [...conditions.flatMap(({ values }) => values), pageCount * PAGE_SIZE],
+  );
+  return { institutions, totalCount: institutions[0]?.totalCount ?? 0 };
 }
 
 /** Ordered by type, from the governorship down, then by name. */
