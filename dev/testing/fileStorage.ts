@@ -13,11 +13,15 @@ export interface Bundle {
 
 /** Keeps databases as files in `directory`, as a phone does. */
 export function createFileStorage(directory: string, bundle: Bundle): DatabaseStorage {
+  async function deleteDatabase(fileName: string) {
+    for (const name of [fileName, `${fileName}-journal`]) await rm(path.join(directory, name), { force: true });
+  }
   return {
     bundledState: bundle.state,
+    deleteDatabase,
     openConnection: async (fileName) => openNodeConnection(path.join(directory, fileName)),
     async copyBundledDataset(fileName) {
-      await rm(path.join(directory, `${fileName}-journal`), { force: true });
+      await deleteDatabase(fileName);
       await copyFile(bundle.filePath, path.join(directory, fileName));
     },
   };

@@ -51,6 +51,12 @@ export const previewDatabaseStorage: DatabaseStorage = {
     };
   },
 
+  async deleteDatabase(fileName) {
+    const [{ capi }, cache] = await Promise.all([sqlitePromise, cachePromise]);
+    capi.sqlite3_js_posix_create_file(fileName, new Uint8Array());
+    await cache.delete(`/${fileName}`);
+  },
+
   async copyBundledDataset(fileName) {
     await (await cachePromise).put(`/${fileName}`, await fetch(getGeneratedAsset('dataset.db').uri));
   },

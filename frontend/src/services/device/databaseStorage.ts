@@ -8,8 +8,15 @@ import { getAssetFile } from './assets';
 // expo-sqlite's default directory on both platforms.
 const databaseDirectory = new Directory(Paths.document, 'SQLite');
 
+async function deleteDatabase(fileName: string): Promise<void> {
+  for (const file of [new File(databaseDirectory, fileName), new File(databaseDirectory, `${fileName}-journal`)]) {
+    if (file.exists) file.delete();
+  }
+}
+
 export const deviceDatabaseStorage: DatabaseStorage = {
   bundledState,
+  deleteDatabase,
 
   async openConnection(fileName) {
     // Finalizing on close also finalizes FTS5's own statements, which SQLite then frees again.
@@ -28,9 +35,7 @@ export const deviceDatabaseStorage: DatabaseStorage = {
     databaseDirectory.create({ idempotent: true });
     const partialFile = new File(databaseDirectory, `${fileName}.part`);
     await (await getAssetFile('dataset.db')).copy(partialFile, { overwrite: true });
-    for (const file of [new File(databaseDirectory, fileName), new File(databaseDirectory, `${fileName}-journal`)]) {
-      if (file.exists) file.delete();
-    }
+    await deleteDatabase(fileName);
     await partialFile.move(new File(databaseDirectory, fileName));
   },
 };
