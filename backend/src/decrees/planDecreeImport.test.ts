@@ -85,6 +85,12 @@ describe('postings', () => {
     expect(getProblems(dataset, FIRST, [ADA_TO_KARS])[0]?.message).toContain('does not start on');
   });
 
+  it('reports a current holder with no date, who may be newer than the decree', () => {
+    const dataset = changePosting({ startDate: 'unknown', observedDate: null });
+    const [problem] = getProblems(dataset, SECOND, [['Bora SINAMA', INSPECTOR, 'Kars Valisi']]);
+    expect(problem?.message).toContain('cannot be ordered');
+  });
+
   it('reports a holder who is only dated to the month of the decree', () => {
     const dataset = changePosting({ observedDate: '2030-06' });
     const [problem] = getProblems(dataset, SECOND, [['Bora SINAMA', INSPECTOR, 'Kars Valisi']]);

@@ -111,16 +111,23 @@ function findStartedPosting({ history, decree: { date }, row }: ChangeContext, o
   return undatedPosting && isInterrupted(history, undatedPosting, date) ? undatedPosting : undefined;
 }
 
+/** True when the record does not show whether `posting` is older or newer than an appointment on `date`. */
+function isOrderUnknown(history: History, posting: Posting, date: string): boolean {
+  if (isSameDate(posting.startDate, date)) return posting.endDate !== date;
+  if (posting.endDate !== null) return false;
+  const isObservedInSamePeriod = posting.observedDate !== date && isSameDate(posting.observedDate, date);
+  return isObservedInSamePeriod || getConfirmedDates(history, posting).length === 0;
+}
+
 export function startNewPosting(context: ChangeContext, office: Office): Posting {
   const { history, decree } = context;
   const { date } = decree;
   const posting = findStartedPosting(context, office) ?? addPosting(context, office, 'new');
 
-  for (const other of findExclusivePostings(history, posting)) {
-    const isObservedInPeriod = other.observedDate !== date && isSameDate(other.observedDate, date);
-    const isSimultaneous = isSameDate(other.startDate, date) || (other.endDate === null && isObservedInPeriod);
-    if (isSimultaneous && other.endDate !== date) throw createConflict(other, `cannot be ordered against ${date}`);
-  }
+  const unorderedPosting = findExclusivePostings(history, posting).find((other) =>
+    isOrderUnknown(history, other, date),
+  );
+  if (unorderedPosting) throw createConflict(unorderedPosting, `cannot be ordered against ${date}`);
 
   const isSuperseded = !isConfirmedAfter(history, posting, date) && isInterrupted(history, posting, date);
   if (posting.endDate === null && isSuperseded) posting.endDate = 'unknown';
