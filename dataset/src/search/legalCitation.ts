@@ -23,7 +23,8 @@ const MARKED_ARTICLES = [
 const NUMBER_PATTERN = new RegExp(`^${NUMBER}(?: ${KIND})?(?: ${MARKER})?$`);
 const CITATION_PATTERNS = [
   ...MARKED_ARTICLES.map((article) => new RegExp(`^(.+?) ${article}$`)),
-  new RegExp(`^(${NUMBER.replace('(\\d+)', '\\d+')}) ()(\\d{1,4})${CLAUSE}$`),
+  // Without a marker, a number is an article only after a document's number or noun.
+  new RegExp(`^(${NUMBER.replace('(\\d+)', '\\d+')}|.+ ${DOCUMENT_NOUN}) ()(\\d{1,4})${CLAUSE}$`),
 ];
 const ARTICLE_PREFIXES: Record<string, string> = {
   ek: 'ek-',

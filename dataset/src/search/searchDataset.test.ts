@@ -116,6 +116,7 @@ describe('legislation', () => {
     ['5442 11/C', 'kanun-5442', { article: '11', clause: 'C' }],
     ['5442 md 11', 'kanun-5442', { article: '11' }],
     ['5442/11', 'kanun-5442', { article: '11' }],
+    ['il idaresi kanunu 11/C', 'kanun-5442', { article: '11', clause: 'C' }],
     ['657/4', 'kanun-657', { article: '4' }],
     ['belediye kanunu ek madde 2', 'kanun-5393', { article: 'ek-2' }],
     ['anayasa md. 127', 'anayasa-2709', { article: '127' }],

@@ -20,7 +20,7 @@ beforeEach(() => {
   useRecentQueries.setState(useRecentQueries.getInitialState());
 });
 
-const findInput = () => screen.findByPlaceholderText('İl, ilçe, kişi ya da mevzuat ara');
+const findInput = () => screen.findByPlaceholderText('İl, ilçe, kişi, mevzuat ara');
 const typeQuery = async (query: string) => fireEvent.changeText(await findInput(), query);
 const findFirstLink = async () => (await screen.findAllByRole('link'))[0]!;
 const getRecentTexts = () => useRecentQueries.getState().recentQueries.map(({ text }) => text);

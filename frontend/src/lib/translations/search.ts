@@ -1,5 +1,5 @@
 const tr = {
-  placeholder: 'İl, ilçe, kişi ya da mevzuat ara',
+  placeholder: 'İl, ilçe, kişi, mevzuat ara',
   offline: 'Çevrimdışı sonuçlar',
   tooShort: 'Aramak için en az {{length}} karakter yazın.',
   privacy: 'Arama bu cihazda yapılır; yazdıklarınız hiçbir yere gönderilmez.',
