@@ -20,7 +20,10 @@ const IMPORT_ZONES = [
 
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', '**/expo-env.d.ts', 'frontend/assets/generated', 'dev/preview/public'] },
-  expoConfig,
+  // Expo's TypeScript rules leave out `.mts`, which the Node scripts use.
+  expoConfig.map((config) =>
+    config.files?.includes('**/*.ts') ? { ...config, files: [...config.files, '**/*.mts'] } : config,
+  ),
   {
     plugins: { 'simple-import-sort': importSort },
     settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
@@ -36,7 +39,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.ts', '**/*.tsx'],
+    files: ['**/*.ts', '**/*.tsx', '**/*.mts'],
     ignores: [...TEST_FILES, 'dev/testing/**'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',

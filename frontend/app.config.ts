@@ -27,13 +27,12 @@ const ACCESSED_API_REASONS = {
   SystemBootTime: ['35F9.1'],
 };
 
-const { EXPO_PUBLIC_API_URL, GOOGLE_MAPS_API_KEY, GOOGLE_SERVICES_FILE, NODE_ENV } = process.env;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY || undefined;
 
 // Expo sets NODE_ENV for `expo export` and for the bundling step of a native release build.
-if (NODE_ENV === 'production' && !EXPO_PUBLIC_API_URL?.startsWith('https://')) {
-  throw new Error(
-    `A release build needs EXPO_PUBLIC_API_URL set to the backend's https:// address; got "${EXPO_PUBLIC_API_URL ?? ''}"`,
-  );
+if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
+  throw new Error(`A release build needs EXPO_PUBLIC_API_URL set to the backend's https:// address; got "${apiUrl}"`);
 }
 
 const config: ExpoConfig = {
@@ -85,7 +84,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icons/adaptive-foreground.png',
       backgroundColor: BRAND_COLOR,
     },
-    googleServicesFile: GOOGLE_SERVICES_FILE || undefined,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   plugins: [
@@ -120,10 +119,10 @@ const config: ExpoConfig = {
         sounds: ['./assets/sounds/salname_alert.wav'],
       },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY || undefined }],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
   ],
   experiments: { typedRoutes: true },
-  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
+  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
 };
 
 /** Firebase would otherwise request a push token at launch, before the user turns alerts on. */

@@ -2,10 +2,11 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { GENERATED_ASSETS_DIRECTORY } from '@salname/dataset/node/paths';
-import { type Browser, chromium, type Locator, type Page } from 'playwright-core';
-import which from 'which';
+import { type Browser, type Locator, type Page } from 'playwright-core';
 
 import { buildCommandScript, type ViewerCommand, type ViewerEvent } from '@/services/pdfViewerProtocol';
+
+import { launchChromium } from './chromium';
 
 const VIEWER_URL = pathToFileURL(path.join(GENERATED_ASSETS_DIRECTORY, 'pdfViewer.html')).href;
 
@@ -18,10 +19,7 @@ export interface ViewerPage {
 
 /** The flag is Chromium's form of the WebView's `allowFileAccessFromFileURLs`. */
 export async function launchWebViewBrowser(): Promise<Browser> {
-  return chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH || (await which('chromium')),
-    args: ['--allow-file-access-from-files'],
-  });
+  return launchChromium(['--allow-file-access-from-files']);
 }
 
 /** Opens `filePath` as the phone does: from a `file:` page, with react-native-webview's bridge object. */

@@ -4,10 +4,10 @@ import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
 import { REPOSITORY_ROOT } from '@salname/dataset/node/paths';
-import { type BrowserContextOptions, chromium, type Page } from 'playwright-core';
+import type { BrowserContextOptions, Page } from 'playwright-core';
 import sirv from 'sirv';
-import which from 'which';
 
+import { launchChromium } from './chromium';
 import { buildFontScaleScript } from './fontScale';
 
 export const VIEWPORTS = {
@@ -37,17 +37,14 @@ export interface Preview {
   close(): Promise<void>;
 }
 
-/** Serves the built preview on a free port and starts Chromium, which can resolve no other host. */
+/** Serves the built preview on a free port and starts Chromium. */
 export async function startPreview(): Promise<Preview> {
   const server = createServer(
     sirv(path.join(REPOSITORY_ROOT, 'dev/dist'), { single: true, dev: true, dotfiles: true }),
   );
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH || (await which('chromium')),
-    args: ['--font-render-hinting=none', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
-  });
+  const browser = await launchChromium();
 
   async function openPage(route: string, options: PageOptions = {}): Promise<Page> {
     const { language = 'tr', theme = 'light', viewport = 'phone', fontScale, apiUrl, stores = {} } = options;

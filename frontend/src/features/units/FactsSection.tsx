@@ -16,7 +16,13 @@ export function FactsSection({ detail: { unit, record, population } }: { detail:
   const { formatNumber } = formatter;
   const latestYear = population.find(({ year }) => year === unit.populationYear);
   return (
-    <Section title={t('facts.title')} action={{ label: t('facts.rankings'), href: '/rankings' }}>
+    <Section
+      title={t('facts.title')}
+      action={{
+        label: t('facts.rankings'),
+        href: unit.type === 'province' ? '/rankings' : `/rankings?province=${unit.provinceId}`,
+      }}
+    >
       <RowCard>
         <FactRow label={describeFigure('development', unit, formatter)} value={formatNumber(unit.developmentRank)} />
         {unit.developmentLevel !== null && (

@@ -52,7 +52,7 @@ const tr = {
       },
       software: {
         title: 'Yazı tipi ve yazılım',
-        text: 'Plus Jakarta Sans (SIL OFL), Ionicons (MIT), PDF.js (Apache 2.0).',
+        text: 'Plus Jakarta Sans (SIL OFL), Ionicons (MIT), PDF.js (Apache 2.0), Foxit (BSD), Liberation (SIL OFL).',
       },
     },
   },
@@ -109,7 +109,7 @@ const en: typeof tr = {
       news: { title: 'News and articles', text: 'Items that an AI model wrote from the cited sources are labelled.' },
       software: {
         title: 'Typeface and software',
-        text: 'Plus Jakarta Sans (SIL OFL), Ionicons (MIT), PDF.js (Apache 2.0).',
+        text: 'Plus Jakarta Sans (SIL OFL), Ionicons (MIT), PDF.js (Apache 2.0), Foxit (BSD), Liberation (SIL OFL).',
       },
     },
   },
