@@ -21,6 +21,9 @@ export async function readTextCorpus(): Promise<CorpusText[]> {
   return rows.map((row) => {
     const [id = '', textAsOfDate, textQuality] = row.split(',');
     const text = readFileSync(path.join(EXTERNAL_DATA_DIRECTORY, 'texts', `${id}.txt`), 'utf8');
-    return { document: { ...documents.get(id), textAsOfDate, textQuality } as LegalDocument, text };
+    return {
+      document: { ...documents.get(id), textAsOfDate: textAsOfDate || null, textQuality } as LegalDocument,
+      text,
+    };
   });
 }

@@ -44,5 +44,7 @@ export function hasPdf({ pdfUrl, pdfSha256 }: LegalDocument): boolean {
 
 /** For the header bar, which has no room for a title. */
 export function formatShortName(document: LegalDocument, t: Translate): string {
-  return document.number && /^\d+$/.test(document.number) ? document.number : formatDocumentKind(document, t);
+  const kind = formatDocumentKind(document, t);
+  if (!document.number || !/^\d+$/.test(document.number)) return kind;
+  return document.docType === 'law' ? document.number : `${kind} ${document.number}`;
 }

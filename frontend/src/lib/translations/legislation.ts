@@ -50,7 +50,7 @@ const tr = {
     adoptionDate: 'Kabul / karar tarihi',
     copyCitation: 'Künyeyi kopyala',
     citationCopied: 'Künye kopyalandı.',
-    disclaimer: 'Yürürlük durumu doğrulanmamıştır. Resmî metin esastır.',
+    disclaimer: 'Yürürlüğü doğrulanmadı; resmî metin esastır.',
   },
   citation: { act: '{{number}} sayılı {{title}}', gazette: 'Resmî Gazete: {{date}}, sayı {{number}}' },
   copyArticle: 'Kopyala: {{name}}',

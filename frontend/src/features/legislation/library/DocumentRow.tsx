@@ -13,7 +13,7 @@ import type { DocumentSummary } from './libraryRows';
 
 const KIND_ICONS: Partial<Record<DocumentKind, IconName>> = {
   law: 'book',
-  court_decision: 'scale',
+  court_decision: 'hammer',
   audit_decision: 'calculator',
   appointment_decision: 'people',
   circular: 'mail',

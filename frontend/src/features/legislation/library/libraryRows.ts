@@ -14,6 +14,8 @@ export type LibraryRow =
   | { type: 'day'; date: string | null; gazetteNumber: string | null }
   | { type: 'document'; document: DocumentSummary; isFirst: boolean; isLast: boolean };
 
+const TYPE_FILTER_ORDER = [...new Set(['law', 'regulation', ...DOCUMENT_TYPES] as const)];
+
 /** Newest first. SQLite sorts null lowest, so undated documents come last. A gazette issue keeps its printed order. */
 export function readSectionDocuments(dataset: SqlExecutor, section: DocumentSection): Promise<DocumentSummary[]> {
   return dataset.query<DocumentSummary>(
@@ -27,7 +29,7 @@ export function readSectionDocuments(dataset: SqlExecutor, section: DocumentSect
 export function countKinds(documents: DocumentSummary[], section: DocumentSection): [DocumentKind, number][] {
   const counts = new Map<DocumentKind, number>([...DOCUMENT_CATEGORIES, ...DOCUMENT_TYPES].map((kind) => [kind, 0]));
   for (const kind of documents.map(getDocumentKind)) counts.set(kind, (counts.get(kind) ?? 0) + 1);
-  if (section === 'legislation') return DOCUMENT_TYPES.map((type) => [type, counts.get(type) ?? 0]);
+  if (section === 'legislation') return TYPE_FILTER_ORDER.map((type) => [type, counts.get(type) ?? 0]);
   return [...counts].filter(([, count]) => count > 0).sort(([, first], [, second]) => second - first);
 }
 

@@ -50,11 +50,20 @@ export async function separateEndnotes(lines: SourceLine[]): Promise<SeparatedLi
 
 /** Rewrites the superscript that extraction glued to a word, as in `kurulur.12`, to `kurulur.[12]`. */
 function bracketPageMark(bodyLines: SourceLine[], number: number): boolean {
-  const wordEnd = `[${LOWER_CASE}${UPPER_CASE})”…]`;
-  const pattern = new RegExp(`(${wordEnd}[.,;:]?|\\] ?|${wordEnd}[.,;:] (?=${number}$))${number}(?= |$|${number + 1})`);
-  const line = bodyLines.slice(-PAGE_LINE_COUNT).findLast(({ text }) => pattern.test(text));
-  if (line) line.text = line.text.replace(pattern, `$1[${number}]`);
-  return line !== undefined;
+  const wordEnd = `[${LOWER_CASE}${UPPER_CASE})”…][.,;:]?`;
+  const gluedPattern = new RegExp(`(${wordEnd}|\\] ?)${number}(?= |$|${number + 1})`);
+  // After a space, only at the end of a sentence or a title: a wrapped `Kanunun 45` continues with `inci maddesi`.
+  const spacedPattern = new RegExp(
+    `([${LOWER_CASE}]\\.|^[^,]* — [^,]*[${LOWER_CASE}]) ${number}(?=$| ?${number + 1}$)`,
+  );
+  const pageLines = bodyLines.slice(-PAGE_LINE_COUNT).reverse();
+  for (const pattern of [gluedPattern, spacedPattern]) {
+    const line = pageLines.find(({ text }) => pattern.test(text));
+    if (!line) continue;
+    line.text = line.text.replace(pattern, `$1[${number}]`);
+    return true;
+  }
+  return false;
 }
 
 /** Separates the numbered footnotes at each page's end, which interrupt the body in mid-sentence. */

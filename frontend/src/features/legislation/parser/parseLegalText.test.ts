@@ -163,6 +163,11 @@ describe('footnotes', () => {
     ]);
   });
 
+  test('a number that ends a wrapped line is not taken for a footnote mark', async () => {
+    const text = `${FULL_LINE} Kanunun 1\ninci maddesi uygulanır.\n\n1 2/5/2010 tarihli Kanunla değiştirilmiştir.`;
+    expect(await parseParagraphs(text, PRINTED)).toEqual([`${FULL_LINE} Kanunun 1 inci maddesi uygulanır.`]);
+  });
+
   test('a footnote under a rule is not a numbered paragraph', async () => {
     const text = 'MADDE 1- (1) İpler sarılır.\n\n______\n\n(1) Bu fıkra değiştirilmiştir.\n\n(2) Fener yakılır.';
     expect(await parseArticles(text)).toMatchObject([

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { ErrorState } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
@@ -17,7 +17,7 @@ type Row = Block | 'header';
 
 /** How much of the text above a paragraph stays visible when the list scrolls to it. */
 const CONTEXT_HEIGHT = 56;
-const VIEWABILITY_CONFIG = { minimumViewTime: 0, itemVisiblePercentThreshold: 1 };
+const VIEWABILITY_CONFIG = { minimumViewTime: 0, viewAreaCoveragePercentThreshold: 4 };
 
 export interface BlockListHandle {
   /** Null scrolls to the header. */
@@ -98,7 +98,7 @@ export function BlockList({
         onVisibleBlocksChange(viewableItems.flatMap(({ item }) => (item === 'header' ? [] : item)))
       }
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.content}
     />
   );

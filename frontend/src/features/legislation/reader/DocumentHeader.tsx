@@ -6,13 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
 import { HeaderCard } from '@/components/HeaderCard';
-import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
 import { FootnoteRow } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
-import { spacing } from '@/lib/theme';
+import { spacing, TOUCH_TARGET_SIZE } from '@/lib/theme';
 
 import { formatDocumentKind, formatDocumentNumber, hasPdf } from '../documentLabels';
 import { formatCitation } from './citation';
@@ -52,6 +50,7 @@ export function DocumentDetails({ document }: { document: LegalDocument }): Reac
     { label: t('details.issuer'), value: issuer },
     { label: t('details.adoptionDate'), value: adoptionDate && formatDate(adoptionDate, 'long') },
   ].filter(({ value }) => value);
+  const buttonProps = { variant: 'tinted', accent: 'legislation', style: styles.button } as const;
   return (
     <RowCard>
       {facts.map(({ label, value }) => (
@@ -62,20 +61,23 @@ export function DocumentDetails({ document }: { document: LegalDocument }): Reac
           </Text>
         </View>
       ))}
-      {sourceUrl && (
-        <ListRow
-          role="link"
-          title={t('officialPage')}
-          subtitle={/\/\/(?:www\.)?([^/]+)/.exec(sourceUrl)?.[1]}
-          trailing={<Icon name="open-outline" size={19} />}
-          onPress={() => openUrl(sourceUrl)}
+      <View style={styles.actions}>
+        {sourceUrl && (
+          <Button
+            {...buttonProps}
+            role="link"
+            icon="open-outline"
+            label={t('officialPage')}
+            onPress={() => openUrl(sourceUrl)}
+          />
+        )}
+        <Button
+          {...buttonProps}
+          icon="copy-outline"
+          label={t('details.copyCitation')}
+          onPress={() => void copyText(formatCitation({ document, t, formatDate }), t('details.citationCopied'))}
         />
-      )}
-      <ListRow
-        title={t('details.copyCitation')}
-        trailing={<Icon name="copy-outline" size={19} />}
-        onPress={() => void copyText(formatCitation({ document, t, formatDate }), t('details.citationCopied'))}
-      />
+      </View>
       <FootnoteRow message={t('details.disclaimer')} />
     </RowCard>
   );
@@ -90,5 +92,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: 10 },
+  button: { flexGrow: 1, maxWidth: '100%', minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 10 },
   value: { flexShrink: 1 },
 });

@@ -38,7 +38,7 @@ export function formatCitation(
 }
 
 /**
- * Quotes an article, or the blocks of one clause, above its citation. The footnotes that the
+ * Quotes an article, or its heading and one clause, above its citation. The footnotes that the
  * quoted text refers to follow, because one can record that a court annulled the provision.
  */
 export function formatQuotation(
@@ -48,8 +48,8 @@ export function formatQuotation(
   clauseRange?: { startIndex: number; endIndex: number; clause: string | null },
 ): string {
   const { document, t, formatDate } = context;
-  const isQuoted = ({ index }: Block): boolean =>
-    !clauseRange || (index >= clauseRange.startIndex && index < clauseRange.endIndex);
+  const isQuoted = ({ index, kind }: Block): boolean =>
+    !clauseRange || kind === 'heading' || (index >= clauseRange.startIndex && index < clauseRange.endIndex);
   const body = articleBlocks
     .filter((block) => block.kind !== 'footnote' && isQuoted(block))
     .map((block) => block.text.replace('\n', ' – '))
