@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
+import { FactRow } from '@/components/FactRow';
 import { HeaderCard } from '@/components/HeaderCard';
 import { FootnoteRow } from '@/components/Notice';
-import { Text } from '@/components/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { spacing, TOUCH_TARGET_SIZE } from '@/lib/theme';
@@ -46,21 +46,11 @@ export function DocumentDetails({ document }: { document: LegalDocument }): Reac
   const openUrl = useOpenUrl();
   const copyText = useCopyText();
   const { adoptionDate, issuer, sourceUrl } = document;
-  const facts = [
-    { label: t('details.issuer'), value: issuer },
-    { label: t('details.adoptionDate'), value: adoptionDate && formatDate(adoptionDate, 'long') },
-  ].filter(({ value }) => value);
   const buttonProps = { variant: 'tinted', accent: 'legislation', style: styles.button } as const;
   return (
     <RowCard>
-      {facts.map(({ label, value }) => (
-        <View key={label} accessible style={styles.fact}>
-          <Text variant="caption">{label}</Text>
-          <Text variant="control" style={styles.value}>
-            {value}
-          </Text>
-        </View>
-      ))}
+      {issuer && <FactRow label={t('details.issuer')} value={issuer} />}
+      {adoptionDate && <FactRow label={t('details.adoptionDate')} value={formatDate(adoptionDate, 'long')} />}
       <View style={styles.actions}>
         {sourceUrl && (
           <Button
@@ -84,15 +74,6 @@ export function DocumentDetails({ document }: { document: LegalDocument }): Reac
 }
 
 const styles = StyleSheet.create({
-  fact: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.md,
-  },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: 10 },
   button: { flexGrow: 1, maxWidth: '100%', minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 10 },
-  value: { flexShrink: 1 },
 });
