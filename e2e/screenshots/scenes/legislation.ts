@@ -84,6 +84,12 @@ export const scenes: Scene[] = [
     await pressButton(page, pickText('Metinde bul', 'Find in text'));
     await page.getByRole('textbox').fill('senlik baskan');
   }),
+  {
+    name: 'reader-search-matches',
+    route: '/search?q=şenlik başkanı',
+    options: createLawBackend({ isCore: true }),
+    prepare: (page) => page.getByRole('link', { name: /Madde 11/ }).scrollIntoViewIfNeeded(),
+  },
   { name: 'reader-unsynced', route: '/documents/kanun-5442' },
   { name: 'reader-unknown', route: '/documents/kanun-0' },
   {

@@ -227,7 +227,7 @@ const en: typeof tr = {
   offline: {
     title: 'Offline legislation',
     empty: 'No texts on this device',
-    stored: 'Texts on this device: {{total}}',
+    stored: 'Stored texts: {{total}}',
     pending: 'Available to download: {{total}}',
     complete: 'Every published text is downloaded',
     unpublished: 'Published texts appear after a sync',

@@ -3,7 +3,7 @@ import type { SqlExecutor } from '@salname/dataset/sqlite/database';
 import { readRecords } from '@salname/dataset/sqlite/rowReader';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Section } from '@/components/Section';
@@ -11,8 +11,6 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useDatasetQuery } from '@/database/useDatasetQuery';
 import { createThemedStyles, radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '@/lib/theme';
-
-const TILE_WIDTH = 148;
 
 /** The core laws that a provincial administrator opens most, in that order. */
 const CORE_LAW_IDS = [
@@ -36,14 +34,13 @@ function CoreLawTile({ law: { id, number, title } }: { law: LegalDocument }): Re
   const { t } = useTranslation('legislation');
   const styles = useStyles();
   const color = useTheme().accents.legislation.text;
-  const { fontScale } = useWindowDimensions();
   return (
-    <View style={[styles.tile, { width: TILE_WIDTH * Math.min(Math.max(fontScale, 1), 1.7) }]}>
+    <View style={styles.tile}>
       <Touchable href={`/documents/${id}`} style={styles.law}>
         <Text variant="heading" color={color}>
           {number}
         </Text>
-        <Text variant="control" numberOfLines={3}>
+        <Text variant="control" numberOfLines={2}>
           {title}
         </Text>
       </Touchable>
@@ -84,7 +81,7 @@ export function CoreLaws(): ReactNode {
 const useStyles = createThemedStyles(({ accents, colors }) => ({
   row: { marginHorizontal: -spacing.lg },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  tile: { borderRadius: radii.card, backgroundColor: accents.legislation.tint },
+  tile: { minWidth: 136, maxWidth: 240, borderRadius: radii.card, backgroundColor: accents.legislation.tint },
   law: { flexGrow: 1, gap: 2, paddingHorizontal: 14, paddingTop: spacing.md, paddingBottom: spacing.sm },
   articles: {
     minHeight: TOUCH_TARGET_SIZE,

@@ -31,7 +31,7 @@ interface ReaderProps {
 }
 
 /** The article at the top of the screen, when its own heading has scrolled out of view. */
-function getContinuedArticleLabel([block]: Block[]): string | null {
+function getContinuedArticleLabel(block: Block | null): string | null {
   return block?.section.kind === 'article' && block.kind !== 'heading' ? block.section.label : null;
 }
 
@@ -100,7 +100,7 @@ export function Reader({ document, text, request, target }: ReaderProps): ReactN
         ref={listRef}
         text={text}
         initialBlockIndex={target.blockIndex}
-        onVisibleBlocksChange={(blocks) => setArticleLabel(getContinuedArticleLabel(blocks))}
+        onTopBlockChange={(block) => setArticleLabel(getContinuedArticleLabel(block))}
         header={
           <View style={styles.header}>
             <DocumentHeader document={document} />
