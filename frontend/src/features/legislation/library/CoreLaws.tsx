@@ -40,7 +40,7 @@ function CoreLawTile({ law: { id, number, title } }: { law: LegalDocument }): Re
         <Text variant="heading" color={color}>
           {number}
         </Text>
-        <Text variant="control" numberOfLines={2}>
+        <Text variant="control" numberOfLines={3}>
           {title}
         </Text>
       </Touchable>
@@ -81,7 +81,7 @@ export function CoreLaws(): ReactNode {
 const useStyles = createThemedStyles(({ accents, colors }) => ({
   row: { marginHorizontal: -spacing.lg },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  tile: { minWidth: 136, maxWidth: 240, borderRadius: radii.card, backgroundColor: accents.legislation.tint },
+  tile: { minWidth: 136, maxWidth: 194, borderRadius: radii.card, backgroundColor: accents.legislation.tint },
   law: { flexGrow: 1, gap: 2, paddingHorizontal: 14, paddingTop: spacing.md, paddingBottom: spacing.sm },
   articles: {
     minHeight: TOUCH_TARGET_SIZE,
