@@ -14,7 +14,7 @@ export interface CameraController {
 }
 
 export function useCamera(
-  { cameraRequest, selection, isSelectionLoading, dispatch }: MapController,
+  { cameraRequest, selection, isSelectionLoaded, dispatch }: MapController,
   countryBounds: Bounds,
   viewport: Viewport,
 ): CameraController {
@@ -23,7 +23,7 @@ export function useCamera(
       case 'country':
         return fitCamera(countryBounds, viewport);
       case 'selection':
-        return selection && !isSelectionLoading ? frameUnit(selection.shape, selection.province, viewport) : null;
+        return selection && isSelectionLoaded ? frameUnit(selection.shape, selection.province, viewport) : null;
       case 'reveal':
         return revealPoint(cameraRequest.point, cameraRequest.camera, viewport);
       case 'exact':
@@ -31,7 +31,7 @@ export function useCamera(
       default:
         return null;
     }
-  }, [cameraRequest, countryBounds, isSelectionLoading, selection, viewport]);
+  }, [cameraRequest, countryBounds, isSelectionLoaded, selection, viewport]);
   const [camera, setCamera] = useState(() => targetCamera ?? fitCamera(countryBounds, viewport));
   const limits = useMemo(() => getCameraLimits(countryBounds, viewport), [countryBounds, viewport]);
 

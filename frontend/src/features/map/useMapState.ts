@@ -8,12 +8,14 @@ import { useServices } from '@/services/services';
 
 import { getBackAction, INITIAL_MAP_STATE, type MapAction, type MapState, reduceMapState } from './model/mapState';
 import { findDistrictNearMe } from './model/nearMe';
+import { useLoadFailureToast } from './useLoadFailureToast';
 import { useSelectionGeometry } from './queries';
 
 export interface MapController extends MapState {
   /** Null without a selection and for a unit without geometry. It trails `selectedId` while it loads. */
   selection: UnitGeometry | null;
-  isSelectionLoading: boolean;
+  /** False while `selection` loads, and after it failed to. */
+  isSelectionLoaded: boolean;
   isLocating: boolean;
   dispatch: Dispatch<MapAction>;
   locateUser: () => Promise<void>;
@@ -52,6 +54,7 @@ export function useMapState(): MapController {
   const selectionQuery = useSelectionGeometry(state.selectedId);
   const selection = (state.selectedId !== null && selectionQuery.data) || null;
 
+  useLoadFailureToast(selectionQuery);
   useUnitParameter(dispatch);
   useBackAction(state, selection?.province.id ?? null, dispatch);
 
@@ -62,5 +65,5 @@ export function useMapState(): MapController {
     setIsLocating(false);
   }
 
-  return { ...state, selection, isSelectionLoading: selectionQuery.isFetching, isLocating, dispatch, locateUser };
+  return { ...state, selection, isSelectionLoaded: selectionQuery.isSuccess && !selectionQuery.isPlaceholderData, isLocating, dispatch, locateUser };
 }

@@ -1,12 +1,11 @@
 import type { Shape } from '@salname/dataset/geometry/assets';
 import { type Point, projectCoordinates } from '@salname/dataset/geometry/projection';
 import type { UnitType } from '@salname/dataset/records/units';
-import { useEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
-import { showToast } from '@/lib/toast';
+import { useLoadFailureToast } from './useLoadFailureToast';
 
 import type { Camera, Viewport } from './model/camera';
 import { listLabelCandidates } from './model/labelCandidates';
@@ -32,23 +31,20 @@ export function useScene({ atlas, controller: { selection, nearMe }, layer, came
   level: UnitType;
   findShape: (point: Point) => Shape | undefined;
 } {
-  const { t } = useTranslation(['map', 'common']);
   const colors = useMapColors();
   const formatter = useFormatter();
   const { fontScale } = useWindowDimensions();
   const { provinces } = atlas.country;
 
   const dividedIds = listDividedProvinceIds(provinces, selection?.province.id ?? null, camera, viewport);
-  const { data: provinceAssets, isError, refetch } = useProvinceAssets(dividedIds);
+  const provinceAssetsQuery = useProvinceAssets(dividedIds);
+  const provinceAssets = provinceAssetsQuery.data;
+  useLoadFailureToast(provinceAssetsQuery);
   const districts = useUnits('district', dividedIds.length > 0);
   const units = useMemo(
     () => new Map([...atlas.provinces, ...(districts ?? [])].map((unit) => [unit.id, unit])),
     [atlas, districts],
   );
-
-  useEffect(() => {
-    if (isError) showToast(t('loadFailed'), { label: t('common:retry'), onPress: () => void refetch() });
-  }, [isError, refetch, t]);
 
   return useMemo(() => {
     const shapes = selectVisibleShapes(provinces, (districts && provinceAssets) ?? [], camera, viewport);

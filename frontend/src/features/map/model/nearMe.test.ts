@@ -34,3 +34,15 @@ test('time spent in the permission dialog does not count towards the timeout', a
   await vi.advanceTimersByTimeAsync(2 * POSITION_TIMEOUT_MS);
   expect(await result).toMatchObject({ position: BUYUKORHAN_POSITION });
 });
+
+test.each([
+  [9_999, { position: BUYUKORHAN_POSITION }],
+  [10_001, { failure: 'unavailable' }],
+])('a position that arrives after %d ms gives %o', async (delayMs, expectedResult) => {
+  vi.useFakeTimers();
+  const location = createFakeLocation();
+  location.position = new Promise((resolve) => setTimeout(resolve, delayMs, BUYUKORHAN_POSITION));
+  const result = findDistrictNearMe(location, loadGeometry);
+  await vi.advanceTimersByTimeAsync(delayMs);
+  expect(await result).toMatchObject(expectedResult);
+});

@@ -54,7 +54,7 @@ export function UnitCard({
 }: PanelProps & { unitId: string; secondaryActions?: ReactNode }): ReactNode {
   const { t } = useTranslation(['common', 'map']);
   const { data, isPending, isError, refetch } = useUnitCardData(unitId);
-  const { nearMe, selection, isSelectionLoading, dispatch } = controller;
+  const { nearMe, selection, isSelectionLoaded, dispatch } = controller;
   const closeCard = (): void => dispatch({ type: 'clearSelection' });
 
   if (isPending) return null;
@@ -92,7 +92,7 @@ export function UnitCard({
           {nearMe?.match.districtId === unit.id && <NearMeBadges nearMe={nearMe} seat={seat} />}
           {layer !== 'boundaries' && <FigureBadges unit={unit} layer={layer} />}
         </View>
-        {!selection && !isSelectionLoading && <FootnoteRow icon="map-outline" message={t('map:noGeometry')} />}
+        {!selection && isSelectionLoaded && <FootnoteRow icon="map-outline" message={t('map:noGeometry')} />}
         <OfficeRows {...data} />
         {layer !== 'boundaries' && (
           <>

@@ -60,7 +60,7 @@ export function SvgCanvas({ scene, backdrop, camera, size }: SvgCanvasProps): Re
   };
 
   return (
-    <View style={[styles.canvas, placement]}>
+    <View testID="map-canvas" style={[styles.canvas, placement]}>
       <Svg {...size}>
         <G transform={`translate(${origin.x} ${origin.y}) scale(${1 / resolution})`}>
           <Rect x={left} y={top} width={right - left} height={bottom - top} fill={colors.sea} />
