@@ -140,3 +140,11 @@ test('turning a tablet keeps the selection', async () => {
   await page.getByTestId('map-side-panel').waitFor({ state: 'detached' });
   await waitForCard('Büyükorhan');
 });
+
+test('"Open" leads to the unit, and its "Show on map" leads back to a framed selection', async () => {
+  await openMap('/?unit=1783');
+  await page.getByRole('link', { name: 'Open', exact: true }).tap();
+  await page.waitForURL('**/districts/1783');
+  await page.getByRole('link', { name: 'Show on map' }).tap();
+  await page.getByTestId('map-selection-1783').filter({ visible: true }).waitFor();
+});

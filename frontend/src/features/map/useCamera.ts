@@ -42,7 +42,7 @@ export function useCamera(
     settleCamera(settledCamera) {
       setCamera(settledCamera);
       if (targetCamera && !isNearCamera(settledCamera, targetCamera))
-        dispatch({ type: 'requestCamera', request: null });
+        dispatch({ type: 'releaseCamera', request: cameraRequest });
     },
     zoomBy(scale) {
       const start = targetCamera ?? camera;

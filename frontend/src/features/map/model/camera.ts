@@ -102,3 +102,8 @@ export function zoomCamera(camera: Camera, scale: number, anchor: Point, limits:
   };
   return panCamera(zoomed, { x: 0, y: 0 }, limits);
 }
+
+export function clampCamera(camera: Camera, limits: CameraLimits): Camera {
+  const resolution = clampValue(camera.resolution, limits.minResolution, limits.maxResolution);
+  return panCamera({ ...camera, resolution }, { x: 0, y: 0 }, limits);
+}

@@ -18,7 +18,8 @@ export type MapAction =
   | { type: 'pressDistrict'; unitId: string; point: Point; camera: Camera }
   | { type: 'clearSelection' }
   | { type: 'reset' }
-  | { type: 'requestCamera'; request: CameraRequest | null }
+  | { type: 'requestCamera'; request: CameraRequest }
+  | { type: 'releaseCamera'; request: CameraRequest | null }
   | { type: 'finishNearMe'; result: NearMeResult }
   | { type: 'dismissFailure' };
 
@@ -44,6 +45,9 @@ export function reduceMapState(state: MapState, action: MapAction): MapState {
       return INITIAL_MAP_STATE;
     case 'requestCamera':
       return { ...state, cameraRequest: action.request };
+    case 'releaseCamera':
+      // A gesture that began before the current request must not cancel it.
+      return action.request === state.cameraRequest ? { ...state, cameraRequest: null } : state;
     case 'finishNearMe': {
       const { result } = action;
       if ('failure' in result) return { ...state, locationFailure: result.failure };

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
@@ -21,7 +21,7 @@ import { UnitList } from './UnitList';
 
 const ZOOM_STEP = 2;
 /** The card scrolls rather than cover more of the map's height than this. */
-const MAX_CARD_SHARE = 0.46;
+const MAX_CARD_SHARES = { normalText: 0.47, largeText: 0.6 };
 
 interface MapOverlayProps extends PanelProps {
   layout: MapLayout;
@@ -42,6 +42,7 @@ export function MapOverlay({
   const { top, right } = useSafeAreaInsets();
   const bottomInset = Math.max(useBottomInset(), spacing.sm);
   const { background } = useTheme().colors;
+  const maxCardShare = MAX_CARD_SHARES[useWindowDimensions().fontScale > 1.2 ? 'largeText' : 'normalText'];
   const [isListOpen, setIsListOpen] = useState(false);
   const { hasSidePanel, viewport } = layout;
   const { controller, layer } = panelProps;
@@ -91,7 +92,7 @@ export function MapOverlay({
           </View>
         )}
         {!hasSidePanel && (isCardOpen || layer !== 'boundaries') && (
-          <View style={[styles.card, { maxHeight: viewport.height * MAX_CARD_SHARE }]}>
+          <View style={[styles.card, { maxHeight: viewport.height * maxCardShare }]}>
             <PanelCard
               {...panelProps}
               secondaryActions={

@@ -46,8 +46,7 @@ export function UnitList({
 
   return (
     <CardList
-      // A new card or order returns to the top.
-      key={[selectedId, locationFailure, layer].join()}
+      scrollResetKey={[selectedId, locationFailure, layer].join()}
       data={units}
       ListHeaderComponent={
         <>

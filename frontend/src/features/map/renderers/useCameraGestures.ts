@@ -11,7 +11,8 @@ import {
 import { cancelAnimation, Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { type Camera, clampValue, convertToMap, panCamera, zoomCamera } from '../model/camera';
+import { type Camera, clampCamera, clampValue, convertToMap, panCamera, zoomCamera } from '../model/camera';
+import { isNearCamera } from '../model/framing';
 import { CAMERA_ANIMATION_MS, type MapRendererProps } from './rendererProps';
 
 const TIMING = { duration: CAMERA_ANIMATION_MS, easing: Easing.out(Easing.cubic) };
@@ -70,6 +71,13 @@ export function useCameraGestures({ size, camera, targetCamera, limits, onCamera
   useEffect(() => {
     if (targetCamera) followTarget(targetCamera);
   }, [targetCamera]);
+
+  // The base map can hand over from anywhere in the world, where this renderer has nothing to draw.
+  const returnToLimits = useEffectEvent(() => {
+    const clampedCamera = clampCamera(camera, limits);
+    if (!targetCamera && !isNearCamera(camera, clampedCamera)) animateCamera(clampedCamera);
+  });
+  useEffect(() => returnToLimits(), []);
 
   const pan = usePanGesture({
     testID: 'map-pan',
