@@ -19,7 +19,9 @@ async function waitForCamera() {
   await vi.waitUntil(
     async () => {
       const box = (await page.getByTestId('map-canvas').last().boundingBox())!;
-      const isSettled = Math.abs(box.x - (await page.getByTestId('svg-map').boundingBox())!.x + 80) < 0.5 && JSON.stringify(box) === previousBox;
+      const isSettled =
+        Math.abs(box.x - (await page.getByTestId('svg-map').boundingBox())!.x + 80) < 0.5 &&
+        JSON.stringify(box) === previousBox;
       previousBox = JSON.stringify(box);
       return isSettled;
     },
@@ -94,7 +96,13 @@ test('a small district of İstanbul can be tapped', async () => {
 
 test.each([
   ['pan', [{ from: { x: 200, y: 400 }, to: { x: 120, y: 300 } }]],
-  ['pinch', [{ from: { x: 200, y: 380 }, to: { x: 200, y: 300 } }, { from: { x: 200, y: 420 }, to: { x: 200, y: 500 } }]],
+  [
+    'pinch',
+    [
+      { from: { x: 200, y: 380 }, to: { x: 200, y: 300 } },
+      { from: { x: 200, y: 420 }, to: { x: 200, y: 500 } },
+    ],
+  ],
 ])('a %s causes no React commit until it ends', async (_name, fingers) => {
   // React reports each commit to this hook, in a production build too.
   const script = `window.commitCount = 0;
@@ -114,9 +122,13 @@ test.each([
   ['/?unit=1783', 'tablet'],
 ] as const)('the rendered labels at %s on a %s do not overlap', async (route, viewport) => {
   await openMap(route, { viewport });
-  const boxes = await page.getByTestId(/^map-label-/).evaluateAll((labels) => labels.map((label) => label.getBoundingClientRect().toJSON()));
+  const boxes = await page
+    .getByTestId(/^map-label-/)
+    .evaluateAll((labels) => labels.map((label) => label.getBoundingClientRect().toJSON()));
   expect(boxes.length).toBeGreaterThan(5);
-  expect(boxes.filter((box, index) => boxes.slice(0, index).some((other) => doBoundsIntersect(box, other)))).toEqual([]);
+  expect(boxes.filter((box, index) => boxes.slice(0, index).some((other) => doBoundsIntersect(box, other)))).toEqual(
+    [],
+  );
 });
 
 test('acceptance check 7: with location denied, "Near me" explains and links to settings', async () => {

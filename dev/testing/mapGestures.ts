@@ -10,7 +10,9 @@ import { PHONE_WINDOW } from './renderApp';
 
 /** The camera that the SVG map was last drawn with, from the position of its canvas. */
 export function getDrawnCamera() {
-  const { transform } = StyleSheet.flatten(screen.getAllByTestId('map-canvas', { includeHiddenElements: true }).at(-1)!.props.style);
+  const { transform } = StyleSheet.flatten(
+    screen.getAllByTestId('map-canvas', { includeHiddenElements: true }).at(-1)!.props.style,
+  );
   const [x, y, resolution] = transform.map((step: object) => Object.values(step)[0] * PLANE_RESOLUTION);
   return { x, y, resolution };
 }
@@ -41,7 +43,11 @@ export function pinchMap(coordinates: Coordinates, scale: number) {
 }
 
 export function panMap(translationX: number, translationY: number) {
-  return performGesture('map-pan', { translationX: 0, translationY: 0 }, { translationX, translationY, velocityX: 0, velocityY: 0 });
+  return performGesture(
+    'map-pan',
+    { translationX: 0, translationY: 0 },
+    { translationX, translationY, velocityX: 0, velocityY: 0 },
+  );
 }
 
 /** The ids of the units that the SVG map draws in a group, such as `province` or `selection`. */

@@ -32,7 +32,8 @@ function createFailingAssets(name: string) {
   let hasFailed = false;
   return {
     async readText(assetPath: string) {
-      if (hasFailed || !assetPath.includes(name)) return readFile(path.join(GENERATED_ASSETS_DIRECTORY, assetPath), 'utf8');
+      if (hasFailed || !assetPath.includes(name))
+        return readFile(path.join(GENERATED_ASSETS_DIRECTORY, assetPath), 'utf8');
       hasFailed = true;
       throw new Error('EIO');
     },

@@ -8,8 +8,8 @@ import { useServices } from '@/services/services';
 
 import { getBackAction, INITIAL_MAP_STATE, type MapAction, type MapState, reduceMapState } from './model/mapState';
 import { findDistrictNearMe } from './model/nearMe';
-import { useLoadFailureToast } from './useLoadFailureToast';
 import { useSelectionGeometry } from './queries';
+import { useLoadFailureToast } from './useLoadFailureToast';
 
 export interface MapController extends MapState {
   /** Null without a selection and for a unit without geometry. It trails `selectedId` while it loads. */
@@ -65,5 +65,12 @@ export function useMapState(): MapController {
     setIsLocating(false);
   }
 
-  return { ...state, selection, isSelectionLoaded: selectionQuery.isSuccess && !selectionQuery.isPlaceholderData, isLocating, dispatch, locateUser };
+  return {
+    ...state,
+    selection,
+    isSelectionLoaded: selectionQuery.isSuccess && !selectionQuery.isPlaceholderData,
+    isLocating,
+    dispatch,
+    locateUser,
+  };
 }

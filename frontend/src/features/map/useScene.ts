@@ -5,7 +5,6 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
-import { useLoadFailureToast } from './useLoadFailureToast';
 
 import type { Camera, Viewport } from './model/camera';
 import { listLabelCandidates } from './model/labelCandidates';
@@ -15,6 +14,7 @@ import { buildAreaGroups, buildOutlineGroups, type SceneInput } from './model/sc
 import { findShapeAtPoint, listDividedProvinceIds, selectVisibleShapes } from './model/visibleShapes';
 import { type Atlas, useProvinceAssets, useUnits } from './queries';
 import type { MapScene } from './renderers/rendererProps';
+import { useLoadFailureToast } from './useLoadFailureToast';
 import { useMapColors } from './useMapColors';
 import type { MapController } from './useMapState';
 

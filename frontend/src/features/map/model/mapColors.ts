@@ -40,7 +40,7 @@ export const lightMapColors: MapColors = {
     population: ['#CDEFFD', '#8AD7FB', '#38B3F0', '#0B7FC0', '#0A4F7C'],
     density: ['#E0E7FF', '#BFCBFE', '#97A6FA', '#6B70F1', '#4338CA'],
     change: ['#E8832A', '#FDD3A3', '#E0E7FF', '#B0BDFD', '#7C83F5', '#4338CA'],
-    development: ['#0B5750', '#0F857A', '#2DB5A2', '#79D7C1', '#BCEBD6', '#EDF8DC'],
+    development: ['#08443F', '#0C736A', '#1FA08F', '#55C6AC', '#9BDDBB', '#D9EDB0'],
   },
 };
 

@@ -84,12 +84,20 @@ test('going offline keeps the viewport and the selection', async () => {
   await selectBuyukorhan();
   await services.network.setOnline(false);
   await waitFor(() => expect(listDrawnIds('selection')).toEqual(['1783']));
-  expect(getDrawnCamera()).toMatchObject({ x: expect.closeTo(projectCoordinates(BURSA_REGION).x), resolution: expect.closeTo(40) });
+  expect(getDrawnCamera()).toMatchObject({
+    x: expect.closeTo(projectCoordinates(BURSA_REGION).x),
+    resolution: expect.closeTo(40),
+  });
 });
 
 test('going offline over another continent returns to Türkiye', async () => {
   const { services } = await renderNativeMap();
-  await fireEvent(getMap(), 'regionChangeComplete', { latitude: 40, longitude: -74, latitudeDelta: 20, longitudeDelta: 15 });
+  await fireEvent(getMap(), 'regionChangeComplete', {
+    latitude: 40,
+    longitude: -74,
+    latitudeDelta: 20,
+    longitudeDelta: 15,
+  });
   await services.network.setOnline(false);
   await waitFor(() => expect(listDrawnIds('province')).toContain('22'));
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import type { AreaColors } from '../model/mapColors';
 import { OVERSCAN } from '../model/visibleShapes';
 import { useMapColors } from '../useMapColors';
 import type { MapRendererProps } from './rendererProps';
@@ -18,13 +19,12 @@ interface AtlasProps {
   backdrop: BackdropAsset;
 }
 
-/** The whole region, drawn once. It shows wherever a gesture outruns the sharp canvas. */
-const Overview = memo(function Overview({ country, backdrop }: AtlasProps): ReactNode {
-  const { district } = useMapColors();
+/** The whole region, at a low resolution. It shows wherever a gesture outruns the sharp canvas. */
+const Overview = memo(function Overview({ country, backdrop, colors }: AtlasProps & { colors: AreaColors }): ReactNode {
   const { left, top, right, bottom } = backdrop.bounds;
   const resolution = (right - left) / OVERVIEW_WIDTH;
-  const items = country.provinces.map((shape) => ({ shape, fill: district.fill }));
-  const areaGroups = [{ name: 'overview', stroke: district.stroke, strokeWidth: 0.15, items }];
+  const items = country.provinces.map((shape) => ({ shape, fill: colors.fill }));
+  const areaGroups = [{ name: 'overview', stroke: colors.stroke, strokeWidth: 0.15, items }];
   return (
     <SvgCanvas
       scene={{ areaGroups, outlineGroups: [], labels: [], userPoint: null }}
@@ -41,7 +41,8 @@ const Overview = memo(function Overview({ country, backdrop }: AtlasProps): Reac
  */
 export function SvgMap({ country, backdrop, ...props }: MapRendererProps & AtlasProps): ReactNode {
   const { scene, size, camera } = props;
-  const { land } = useMapColors();
+  const { land, muted, district } = useMapColors();
+  const hasMutedAreas = scene.areaGroups.some(({ name, items }) => name === 'muted' && items.length > 0);
   const { liveCamera, gesture } = useCameraGestures(props);
   const planeStyle = useAnimatedStyle(() => {
     const { x, y, resolution } = liveCamera.get();
@@ -59,7 +60,7 @@ export function SvgMap({ country, backdrop, ...props }: MapRendererProps & Atlas
     <GestureDetector gesture={gesture}>
       <View testID="svg-map" collapsable={false} style={[styles.map, { backgroundColor: land }]}>
         <Animated.View aria-hidden style={[styles.plane, planeStyle]}>
-          <Overview country={country} backdrop={backdrop} />
+          <Overview country={country} backdrop={backdrop} colors={hasMutedAreas ? muted : district} />
           <SvgCanvas scene={scene} backdrop={backdrop} camera={camera} size={canvasSize} />
         </Animated.View>
       </View>
