@@ -13,12 +13,17 @@ export interface Shape extends Region {
   labelPoint: Point;
 }
 
+export interface ProvinceShape extends Shape {
+  /** The asset that holds its districts with every vertex of the boundary file. */
+  lookupAssetName: `province-${string}` | `precise-${string}`;
+}
+
 export interface CountryAsset {
   /** True for the development boundaries, which only approximate the real ones. */
   isSchematic: boolean;
   bounds: Bounds;
   /** Simplified paths, with the bounds of the unsimplified ones. */
-  provinces: Shape[];
+  provinces: ProvinceShape[];
 }
 
 export interface ProvinceAsset {
@@ -49,8 +54,8 @@ export type GeometryAssets = {
   thumbnails: Record<string, string>;
   /** For drawing, by province id. */
   [name: `province-${string}`]: ProvinceAsset;
-  /** A province's districts with every vertex of the boundary file, for locating a position. */
-  [name: `precise-${string}`]: Shape[];
+  /** Unsimplified districts, only for a province whose drawing had to be simplified. */
+  [name: `precise-${string}`]: Pick<ProvinceAsset, 'districts'>;
 };
 
 export type GeometryAssetName = keyof GeometryAssets;

@@ -50,7 +50,9 @@ test('a lookup loads only the provinces around the position', async () => {
 
 test('the containing district agrees with Turf on 10,000 points', async () => {
   const { provinces, bounds } = await loadGeometry('country');
-  const districts = (await Promise.all(provinces.map(({ id }) => loadGeometry(`precise-${id}`)))).flat();
+  const districts = (await Promise.all(provinces.map(({ lookupAssetName }) => loadGeometry(lookupAssetName)))).flatMap(
+    (asset) => asset.districts,
+  );
   const features = districts.map(({ id, path, bounds: { left, top, right, bottom } }) => ({
     ...createAreaFeature(decodePolygons(path), { id }),
     bbox: [left, top, right, bottom] as [number, number, number, number],

@@ -19,7 +19,8 @@ export async function findContainingDistrict(
   const point = projectCoordinates(coordinates);
   const { provinces } = await loadGeometry('country');
   for (const province of filterRegionsByBounds(point, provinces)) {
-    const district = findRegionAtPoint(point, await loadGeometry(`precise-${province.id}`));
+    const { districts } = await loadGeometry(province.lookupAssetName);
+    const district = findRegionAtPoint(point, districts);
     if (district) return district;
   }
   return undefined;

@@ -1,5 +1,12 @@
-import { type GeometryAssets, type Shape, type UnitSummary, VERTEX_BUDGETS } from '../../geometry/assets';
+import {
+  type GeometryAssets,
+  type ProvinceShape,
+  type Shape,
+  type UnitSummary,
+  VERTEX_BUDGETS,
+} from '../../geometry/assets';
 import { mergeBounds } from '../../geometry/bounds';
+import { countVertices } from '../../geometry/path';
 import { unprojectPoint } from '../../geometry/projection';
 import { type AreaFeature, createRegion, findNeighbourIndexes, runMapshaper } from './features';
 import type { UnitProperties } from './matchDistricts';
@@ -49,20 +56,28 @@ export async function buildUnitAssets(
   const drawnDistricts = await simplifyToBudget(districts, VERTEX_BUDGETS.province, ({ provinceId }) => provinceId);
   const simplifiedProvinces = await simplifyToBudget(provinces, VERTEX_BUDGETS.country, () => 'country');
 
+  const provinceAssets: Omit<GeometryAssets, 'country' | 'backdrop' | 'summaries' | 'thumbnails'> = {};
+  for (const province of (await mergeIntoProvinces(drawnDistricts)).map(createShape)) {
+    const drawnShapes = listProvinceShapes(drawnDistricts, province.id);
+    const preciseShapes = listProvinceShapes(districts, province.id);
+    provinceAssets[`province-${province.id}`] = { province, districts: drawnShapes };
+    if (countVertices(drawnShapes) < countVertices(preciseShapes)) {
+      provinceAssets[`precise-${province.id}`] = { districts: preciseShapes };
+    }
+  }
+
   // A position is tested against these bounds first, so they must cover the islands that simplification drops.
   const provinceBounds = new Map(provinces.map((feature) => [feature.properties.id, createRegion(feature).bounds]));
-  const provinceShapes = simplifiedProvinces
-    .map(createShape)
-    .map((shape) => ({ ...shape, bounds: provinceBounds.get(shape.id)! }));
+  const provinceShapes = simplifiedProvinces.map(createShape).map((shape): ProvinceShape => ({
+    ...shape,
+    bounds: provinceBounds.get(shape.id)!,
+    lookupAssetName: provinceAssets[`precise-${shape.id}`] ? `precise-${shape.id}` : `province-${shape.id}`,
+  }));
 
-  const assets: Omit<GeometryAssets, 'backdrop'> = {
+  return {
+    ...provinceAssets,
     country: { isSchematic, bounds: mergeBounds([...provinceBounds.values()]), provinces: provinceShapes },
     summaries: { ...(await buildSummaries(provinces)), ...(await buildSummaries(districts)) },
     thumbnails: await buildThumbnails([...provinces, ...districts]),
   };
-  for (const province of (await mergeIntoProvinces(drawnDistricts)).map(createShape)) {
-    assets[`province-${province.id}`] = { province, districts: listProvinceShapes(drawnDistricts, province.id) };
-    assets[`precise-${province.id}`] = listProvinceShapes(districts, province.id);
-  }
-  return assets;
 }
