@@ -68,3 +68,10 @@ test('the side rail leaves an open detail for its tab', async () => {
   await page.getByRole('tab', { name: 'Ayarlar' }).click();
   await expect.poll(() => page.getByRole('radio', { name: 'English' }).isVisible(), { timeout: 20_000 }).toBe(true);
 });
+
+test('"show on map" returns to the one map and stacks no second set of tabs', async () => {
+  const page = await preview.openPage('/districts/1783');
+  await page.getByRole('link', { name: 'Haritada gör' }).click();
+  await page.getByTestId('map-card').getByRole('heading', { name: 'Büyükorhan' }).waitFor();
+  expect(await page.locator('[role=tablist]').count()).toBe(1);
+});

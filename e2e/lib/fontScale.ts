@@ -14,6 +14,7 @@ export function buildFontScaleScript(fontScale: number): string {
       }
       const { fontSize, lineHeight } = getComputedStyle(element);
       element.dataset.scaled = '';
+      for (const span of element.querySelectorAll('span')) span.style.fontSize = span.style.lineHeight = 'inherit';
       element.style.setProperty('font-size', parseFloat(fontSize) * scale + 'px');
       if (lineHeight !== 'normal') element.style.setProperty('line-height', parseFloat(lineHeight) * scale + 'px');
     }

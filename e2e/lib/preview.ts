@@ -38,13 +38,13 @@ export interface Preview {
 }
 
 /** Serves the built preview on a free port and starts Chromium. */
-export async function startPreview(): Promise<Preview> {
+export async function startPreview(chromiumArguments: string[] = []): Promise<Preview> {
   const server = createServer(
     sirv(path.join(REPOSITORY_ROOT, 'dev/dist'), { single: true, dev: true, dotfiles: true }),
   );
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  const browser = await launchChromium();
+  const browser = await launchChromium(chromiumArguments);
 
   async function openPage(route: string, options: PageOptions = {}): Promise<Page> {
     const { language = 'tr', theme = 'light', viewport = 'phone', fontScale, apiUrl, stores = {} } = options;

@@ -30,11 +30,15 @@ export const scenes: Scene[] = [
   { name: 'district-central', route: '/districts/1199' },
   { name: 'district-unconfirmed', route: '/districts/1919' },
   { name: 'unit-unknown', route: '/provinces/99' },
-  { name: 'history', route: '/provinces/16/history', prepare: (page) => page.getByRole('textbox').fill('01012025') },
+  {
+    name: 'history',
+    route: '/provinces/16/history',
+    prepare: (page) => page.getByRole('textbox').last().fill('01012025'),
+  },
   {
     name: 'history-gap',
     route: '/provinces/16/history',
-    prepare: (page) => page.getByRole('textbox').fill('01011990'),
+    prepare: (page) => page.getByRole('textbox').last().fill('01011990'),
   },
   { name: 'history-empty', route: '/districts/1757/history' },
   { name: 'people', route: '/people' },

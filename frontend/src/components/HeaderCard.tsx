@@ -59,7 +59,7 @@ export function HeaderCard({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color={onDarkColors.secondaryText}>
+            <Text variant="caption" color={onDarkColors.secondaryText} maxFontSizeMultiplier={1.5}>
               {subtitle}
             </Text>
           ) : null}

@@ -36,7 +36,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
             <Text
               variant="control"
               color={isSelected ? colors.text : colors.secondaryText}
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={options.length > 3 ? 1.15 : 1.8}
               style={styles.label}
             >
               {option.label}

@@ -1,9 +1,10 @@
-import { type Href, Link } from 'expo-router';
+import { type Href, Link, usePathname } from 'expo-router';
 import { type ReactNode, useContext } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { ListPaneContext } from '@/hooks/useLayout';
+import { isTabPath } from '@/lib/routes';
 import { useTheme } from '@/lib/theme';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -40,15 +41,27 @@ function HighlightSurface({ baseStyle, ...props }: SurfaceProps): ReactNode {
   return <Pressable {...props} style={({ pressed }) => [baseStyle, pressed && { backgroundColor: colors.muted }]} />;
 }
 
+/** From a detail screen, a plain link to a tab would stack a second set of tabs above it. */
+function TabLink({ href, children }: { href: Href; children: ReactNode }): ReactNode {
+  return (
+    <Link href={href} dismissTo={!isTabPath(usePathname())} asChild>
+      {children}
+    </Link>
+  );
+}
+
 export function Touchable({ href, feedback = 'scale', style, ...props }: TouchableProps): ReactNode {
   const listPane = useContext(ListPaneContext);
   const Surface = feedback === 'scale' ? ScaleSurface : HighlightSurface;
   if (href === undefined) return <Surface role="button" baseStyle={style} {...props} />;
 
+  const surface = <Surface baseStyle={style} {...props} />;
+  if (typeof href === 'string' && isTabPath(href)) return <TabLink href={href}>{surface}</TabLink>;
+
   // In the list pane a link swaps the open detail, so that back does not replay every selection.
   return (
     <Link href={href} replace={Boolean(listPane?.detailPath)} asChild>
-      <Surface baseStyle={style} {...props} />
+      {surface}
     </Link>
   );
 }
