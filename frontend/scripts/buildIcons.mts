@@ -7,7 +7,8 @@ const SIZE = 1024;
 const iconDirectory = path.join(import.meta.dirname, '../assets/icons');
 
 function createCanvas(cornerRadius: number | null): Sharp {
-  const background = cornerRadius === null ? '' : `<rect width="100%" height="100%" rx="${cornerRadius}" fill="url(#fill)"/>`;
+  const background =
+    cornerRadius === null ? '' : `<rect width="100%" height="100%" rx="${cornerRadius}" fill="url(#fill)"/>`;
   return sharp(
     Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${SIZE}" height="${SIZE}">
       <linearGradient id="fill" x2="1" y2="1"><stop stop-color="#6366F1"/><stop offset="1" stop-color="#1E1B6B"/></linearGradient>
@@ -16,7 +17,9 @@ function createCanvas(cornerRadius: number | null): Sharp {
 }
 
 async function writeIcon(fileName: string, canvas: Sharp, markScale: number): Promise<void> {
-  const mark = await sharp(path.join(iconDirectory, 'mark.svg')).resize(Math.round(SIZE * markScale)).toBuffer();
+  const mark = await sharp(path.join(iconDirectory, 'mark.svg'))
+    .resize(Math.round(SIZE * markScale))
+    .toBuffer();
   await canvas.composite([{ input: mark }]).toFile(path.join(iconDirectory, fileName));
 }
 

@@ -14,7 +14,10 @@ async function getOffice(unitId) {
 
 async function addCurrentGovernorOfBursa(startDate) {
   await database.query("INSERT INTO people VALUES ('deneme-kisi', 'Deneme Kişi', NULL, '', '')");
-  await database.query("INSERT INTO postings VALUES ('fixture', 'deneme-kisi', 'governor', 'province', '16', ?, NULL, NULL, 'rg-2026-398')", [startDate]);
+  await database.query(
+    "INSERT INTO postings VALUES ('fixture', 'deneme-kisi', 'governor', 'province', '16', ?, NULL, NULL, 'rg-2026-398')",
+    [startDate],
+  );
 }
 
 test('provinces are listed in Turkish alphabetical order', async () => {

@@ -1,7 +1,12 @@
 import { buildCsv } from './csv';
 
 test('a table has a byte order mark, semicolons and decimal commas', () => {
-  expect(buildCsv([['İl', 'Yoğunluk'], ['Şanlıurfa', 117.8]])).toBe('\uFEFFİl;Yoğunluk\r\nŞanlıurfa;117,8');
+  expect(
+    buildCsv([
+      ['İl', 'Yoğunluk'],
+      ['Şanlıurfa', 117.8],
+    ]),
+  ).toBe('\uFEFFİl;Yoğunluk\r\nŞanlıurfa;117,8');
 });
 
 test.each(['=1+1', '+90', '@A1', '-A1'])('the cell %s stays text', (cell) => {

@@ -4,7 +4,11 @@ import type { Formatter } from './formatter';
 import { translators } from './i18n';
 
 /** `Kaynak: aa.com.tr, 3 Ara 2026 · Son teyit: 19 Ara 2026`. */
-export function describeProvenance(posting: PostingDetail, { language, formatDate }: Formatter, separator = ' · '): string {
+export function describeProvenance(
+  posting: PostingDetail,
+  { language, formatDate }: Formatter,
+  separator = ' · ',
+): string {
   const { t } = translators[language];
   const { sourcePublisher, sourceDate, observedDate, endDate } = posting;
   const hasOwnDate = sourceDate !== null && (endDate !== null || sourceDate !== observedDate);

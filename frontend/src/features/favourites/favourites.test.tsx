@@ -16,7 +16,9 @@ function getFavouriteIds() {
 }
 
 async function removeRow(name) {
-  await fireEvent(await screen.findByRole('link', { name }), 'accessibilityAction', { nativeEvent: { actionName: 'remove' } });
+  await fireEvent(await screen.findByRole('link', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'remove' },
+  });
 }
 
 test('acceptance check 4: a starred district is listed, and removing it clears the list and the star', async () => {

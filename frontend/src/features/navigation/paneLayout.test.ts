@@ -5,7 +5,10 @@ function visitPaths(...pathnames) {
 }
 
 test('a deep link opens beside the list of its kind', () => {
-  expect(visitPaths('/documents/kanun-5442/pdf')).toMatchObject({ list: 'legislation', detailPath: '/documents/kanun-5442' });
+  expect(visitPaths('/documents/kanun-5442/pdf')).toMatchObject({
+    list: 'legislation',
+    detailPath: '/documents/kanun-5442',
+  });
 });
 
 test('a detail keeps the list and tab that it was opened from', () => {

@@ -17,11 +17,21 @@ test('deputy governors have no predecessor, since a province has several', () =>
 });
 
 test('time in a current post runs to today', () => {
-  expect(computeTenure({ startDate: '2024-08-16', endDate: null }, '2027-01-11')).toEqual({ years: 2, months: 4, days: 26, isApproximate: false });
+  expect(computeTenure({ startDate: '2024-08-16', endDate: null }, '2027-01-11')).toEqual({
+    years: 2,
+    months: 4,
+    days: 26,
+    isApproximate: false,
+  });
 });
 
 test('time in post is approximate when a date has only a year', () => {
-  expect(computeTenure({ startDate: '2016', endDate: '2020-06-10' }, '2027-01-11')).toEqual({ years: 4, months: 0, days: 0, isApproximate: true });
+  expect(computeTenure({ startDate: '2016', endDate: '2020-06-10' }, '2027-01-11')).toEqual({
+    years: 4,
+    months: 0,
+    days: 0,
+    isApproximate: true,
+  });
 });
 
 test('an unknown date gives no time in post', () => {

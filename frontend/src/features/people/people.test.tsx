@@ -21,7 +21,9 @@ test('a holder is shared as a sentence with its source and confirmation date', a
   const { services } = await renderApp('/people/gokmen-cicek');
   await fireEvent.press(await screen.findByLabelText('Paylaş'));
   expect(services.sharing.shareText).toHaveBeenCalledWith(
-    expect.stringMatching(/^Şanlıurfa Valisi: Gökmen Çiçek \(25 Kas 2026 – halen\)\. Kaynak: T\.C\. Resmî Gazete · Son teyit: 25 Kas 2026\. https:/),
+    expect.stringMatching(
+      /^Şanlıurfa Valisi: Gökmen Çiçek \(25 Kas 2026 – halen\)\. Kaynak: T\.C\. Resmî Gazete · Son teyit: 25 Kas 2026\. https:/,
+    ),
   );
 });
 

@@ -11,9 +11,19 @@ test.each([
   ['after the start of a current posting', { startDate: '2024-08-16', endDate: null }, '2026-01-01', true],
   ['between two year-only dates', { startDate: '2016', endDate: '2020' }, '2018-05-05', true],
   ['in a year-only start', { startDate: '2016', endDate: '2020' }, '2016-05-05', false],
-  ['before all that is known of an unknown start', { startDate: 'unknown', endDate: '2023-08-10' }, '2023-01-01', 'gap'],
+  [
+    'before all that is known of an unknown start',
+    { startDate: 'unknown', endDate: '2023-08-10' },
+    '2023-01-01',
+    'gap',
+  ],
   ['after all that is known of an unknown end', { startDate: '2019-01-01', endDate: 'unknown' }, '2019-06-01', 'gap'],
-  ['up to the confirmation of an unknown end', { startDate: '2019-01-01', endDate: 'unknown', observedDate: '2020-01-01' }, '2019-06-01', true],
+  [
+    'up to the confirmation of an unknown end',
+    { startDate: '2019-01-01', endDate: 'unknown', observedDate: '2020-01-01' },
+    '2019-06-01',
+    true,
+  ],
   ['for an undated posting', { startDate: 'unknown', endDate: 'unknown' }, '2019-06-01', 'gap'],
 ])('a date %s', (_case, dates, date, expectedCertainty) => {
   expect(getCertainty(dates, date)).toBe(expectedCertainty);

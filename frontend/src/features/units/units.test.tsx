@@ -31,7 +31,13 @@ test('the export holds the rows that the list shows, in their order, and a citat
   await waitFor(() => expect(services.sharing.shareCsv).toHaveBeenCalled());
 
   const lines = getExportedLines(services);
-  expect(lines.slice(1, 6).map((line) => line.split(';')[1])).toEqual(['Ankara', 'Afyonkarahisar', 'Karaman', 'Karabük', undefined]);
+  expect(lines.slice(1, 6).map((line) => line.split(';')[1])).toEqual([
+    'Ankara',
+    'Afyonkarahisar',
+    'Karaman',
+    'Karabük',
+    undefined,
+  ]);
   expect(lines.at(-1)).toMatch(/^Atıf: Salname.*Veri sürümü \d+/);
 });
 
@@ -51,7 +57,8 @@ test('a central district names the governor in place of a district governor', as
 
 test('a district with no confirmed holder says so and shows the last one as former', async () => {
   await renderApp('/districts/1783', {
-    editDataset: (database) => database.query("UPDATE postings SET endDate = 'unknown' WHERE unitId = '1783' AND endDate IS NULL"),
+    editDataset: (database) =>
+      database.query("UPDATE postings SET endDate = 'unknown' WHERE unitId = '1783' AND endDate IS NULL"),
   });
   expect(await screen.findByText(/doğrulanmış kayıt yok/)).toBeOnTheScreen();
   expect(screen.getByRole('link', { name: /Elif Çelik.*Eski Kaymakam/ })).toBeOnTheScreen();
