@@ -1,7 +1,8 @@
 import { gunzipSync } from 'node:zlib';
 
 import { computeContentHash } from '@salname/dataset/node/contentHash';
-import { deltaSchema, manifestSchema } from '@salname/dataset/sync/protocol';
+import { parseDelta } from '@salname/dataset/sync/parsePayload';
+import { manifestSchema } from '@salname/dataset/sync/protocol';
 import { type Dataset, mapTables } from '@salname/dataset/tables';
 
 import { createSeededDatabase, createTestDatabase, startTestServer } from '../../../dev/testing/backend';
@@ -74,7 +75,7 @@ describe('/manifest', () => {
 
 describe('/delta', () => {
   test('holds only the net change across versions', async () => {
-    const { tables } = deltaSchema.parse((await app.inject('/delta/1-3.json')).json());
+    const { tables } = await parseDelta((await app.inject('/delta/1-3.json')).rawPayload);
     expect(tables).toEqual({
       ...mapTables(() => ({ changed: [], removed: [] })),
       people: { changed: [RENAMED_GOVERNOR], removed: [] },
@@ -83,7 +84,7 @@ describe('/delta', () => {
   });
 
   test.each([1, 2, 3])("from 0 holds the records of version %i's content hash", async (version) => {
-    const { tables, contentHash } = deltaSchema.parse((await app.inject(`/delta/0-${version}.json`)).json());
+    const { tables, contentHash } = await parseDelta((await app.inject(`/delta/0-${version}.json`)).rawPayload);
     expect(computeContentHash(mapTables((table) => tables[table].changed) as Dataset)).toBe(contentHash);
   });
 
