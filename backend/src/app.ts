@@ -10,6 +10,7 @@ import { createResponseCache } from './api/responseCache';
 import { syncRoutes } from './api/syncRoutes';
 import type { Database } from './database/database';
 import { deviceRoutes } from './push/deviceRoutes';
+import { redactAddresses } from './redactAddresses';
 import type { Settings } from './settings';
 
 export interface RouteOptions {
@@ -28,6 +29,7 @@ export async function buildApp(options: RouteOptions): Promise<FastifyInstance> 
     logger: {
       level: logLevel,
       serializers: { req: ({ method, routeOptions }) => ({ method, url: routeOptions.url }) },
+      hooks: { streamWrite: redactAddresses },
     },
     logController: new LogController({ disableRequestLogging: logLevel !== 'debug' }),
     trustProxy: trustedProxies.length > 0 && trustedProxies,

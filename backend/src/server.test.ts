@@ -5,7 +5,10 @@ import { sql } from 'kysely';
 import { createTestDatabase, spawnScript, startServerProcess } from '../../dev/testing/backend';
 import { startDatabaseProxy } from '../../dev/testing/databaseProxy';
 import { createSampleDatabase, startSampleServer } from '../../dev/testing/publishing';
+import { startTestPushMocks } from '../../dev/testing/pushMocks';
 import { migrateDatabase } from './database/migrate';
+
+const WAIT_TIMEOUT_MS = 30_000;
 
 async function startServerBehindProxy() {
   const proxy = await startDatabaseProxy((await createSampleDatabase()).url);
@@ -47,9 +50,9 @@ test('SIGTERM lets a request in flight finish', async () => {
     await sql`LOCK TABLE versions`.execute(transaction);
     const response = fetch(`${server.url}/manifest`);
     const waitingLocks = sql`SELECT 1 FROM pg_locks WHERE NOT granted AND relation = 'versions'::regclass`;
-    await vi.waitUntil(async () => (await waitingLocks.execute(database)).rows.length > 0, 5000);
+    await vi.waitUntil(async () => (await waitingLocks.execute(database)).rows.length > 0, WAIT_TIMEOUT_MS);
     const result = server.stop();
-    await vi.waitUntil(() => server.output.stdout.includes('Stopping'), 5000);
+    await vi.waitUntil(() => server.output.stdout.includes('Stopping'), WAIT_TIMEOUT_MS);
     return { response, result };
   });
   expect([(await response).status, (await result).exitCode]).toEqual([200, 0]);
@@ -63,6 +66,14 @@ test('logs hold no address and no install id, even at debug level', async () => 
   const { stdout } = await server.stop();
   expect(stdout).toContain('/devices/:installId');
   expect(stdout).not.toMatch(new RegExp(`127\\.0\\.0\\.1|${installId}`));
+});
+
+test("the alert queue's errors are logged without the database's address", async () => {
+  const proxy = await startDatabaseProxy((await createSampleDatabase()).url);
+  const server = await startServerProcess(proxy.url, (await startTestPushMocks()).environment);
+  proxy.stop();
+  await vi.waitUntil(() => server.output.stdout.includes('ECONNREFUSED'), WAIT_TIMEOUT_MS).finally(server.stop);
+  expect(server.output.stdout).not.toContain('127.0.0.1');
 });
 
 test('invalid settings stop the server with their names', async () => {

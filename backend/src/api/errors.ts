@@ -24,7 +24,7 @@ export function handleError(error: FastifyError, request: FastifyRequest, reply:
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return sendError(reply, error.statusCode, error.message);
   }
-  // Errors are logged field by field: a socket error names an address, and a driver error can quote a row.
+  // Errors are logged field by field: a driver error's `detail` can quote a row, and so a push token.
   const route = request.routeOptions.url;
   if (isConnectionError(error as unknown)) {
     request.log.warn({ route, code: error.code }, 'Database unavailable');
