@@ -1,8 +1,10 @@
 import type { IncomingMessage, OutgoingHttpHeaders, RequestListener } from 'node:http';
 
 import type { onSendHookHandler } from 'fastify';
+import { LRUCache } from 'lru-cache';
 
-const ENTRY_LIMIT = 1000;
+export const MAX_ENTRY_COUNT = 1000;
+const MAX_BYTE_COUNT = 64 * 1024 * 1024;
 
 interface CachedResponse {
   statusCode: number;
@@ -27,12 +29,17 @@ function getCacheKey({ method, url, headers }: IncomingMessage): string {
  * keeps that load off PostgreSQL and halves the work of a request.
  */
 export function createResponseCache(lifetimeMs: number): ResponseCache {
-  const responses = new Map<string, CachedResponse>();
-  let expiryTime = 0;
+  const responses = new LRUCache<string, CachedResponse>({
+    max: MAX_ENTRY_COUNT,
+    maxSize: MAX_BYTE_COUNT,
+    sizeCalculation: ({ body }, key) => key.length + (body?.length ?? 0),
+    ttl: lifetimeMs,
+  });
 
   return {
     storeResponse(request, reply, body, done) {
-      if (request.method === 'GET' && reply.statusCode < 400 && responses.size < ENTRY_LIMIT) {
+      // To LRUCache, a `ttl` of 0 means no expiry.
+      if (lifetimeMs > 0 && request.method === 'GET' && reply.statusCode < 400) {
         const headers = {
           ...reply.getHeaders(),
           ...(body && { 'content-length': body.length }),
@@ -43,10 +50,6 @@ export function createResponseCache(lifetimeMs: number): ResponseCache {
     },
 
     wrapListener: (listener) => (request, response) => {
-      if (performance.now() >= expiryTime) {
-        responses.clear();
-        expiryTime = performance.now() + lifetimeMs;
-      }
       const cached = responses.get(getCacheKey(request));
       if (cached) response.writeHead(cached.statusCode, cached.headers).end(cached.body);
       else listener(request, response);
