@@ -10,6 +10,11 @@ export function parseTableName(value: string): TableName {
   return table;
 }
 
+/** Collects the values of a repeated option. */
+export function appendValue(value: string, previousValues: string[] = []): string[] {
+  return [...previousValues, value];
+}
+
 export function parsePositiveInteger(value: string): number {
   if (!/^[1-9]\d{0,7}$/.test(value)) throw new InvalidArgumentError('Expected a whole number from 1 to 99999999.');
   return Number(value);

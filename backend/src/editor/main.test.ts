@@ -57,6 +57,13 @@ test('a dry run saves nothing', async () => {
   expect([stdout, (await readDraft(database)).changes]).toEqual([expect.stringContaining('+ people ada'), []]);
 });
 
+test('--ignore-column can be repeated, and can precede the file', async () => {
+  const filePath = writeTable('id;fullName;Notlar;Tarih\nada;Ada;arandı;dün');
+  const editorArguments = ['import', 'people', '--ignore-column', 'Notlar', '--ignore-column', 'Tarih', filePath];
+  const { stdout } = await runEditor((await createSampleDatabase()).url, editorArguments);
+  expect(stdout).toBe('Records added or changed in the draft: 1.\n');
+});
+
 test('diff shows added, changed and removed records', async () => {
   const { url, database } = await createSampleDatabase();
   await saveRecord(database, 'people', RENAMED_GOVERNOR);

@@ -5,7 +5,7 @@ import type { Database } from '../../database/database';
 import { indexRecords, isEffectiveChange } from '../../publishing/changes';
 import { discardDraft, type Draft, editDraft, readDraft } from '../../publishing/draft';
 import { findDraftProblems } from '../../publishing/validation';
-import { parseTableName } from '../arguments';
+import { appendValue, parseTableName } from '../arguments';
 import { createEncodingOption } from '../decodeText';
 import { formatDiff } from '../formatDiff';
 import type { DecimalSeparator } from '../tables/numberCell';
@@ -53,7 +53,7 @@ export function addDraftCommands(program: Command): void {
     .addOption(
       new Option('--decimal-separator <character>', 'decides ambiguous numbers such as 1.234').choices([',', '.']),
     )
-    .option('--ignore-column <names...>', 'columns to skip, such as your own notes')
+    .option('--ignore-column <name>', 'column to skip, such as your own notes; can be repeated', appendValue)
     .option('--dry-run', 'print the changes without saving them')
     .action(async (table: TableName, filePath: string, options: ImportOptions) => {
       const rows = await readTableFile(filePath, { ...options, columns: tableColumns[table].map(({ name }) => name) });
