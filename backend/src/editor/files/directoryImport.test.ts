@@ -121,6 +121,20 @@ describe('images', () => {
     await expect(importImages(database, directory)).rejects.toThrow(expectedMessage);
   });
 
+  test('outside a table subdirectory are reported as skipped', async () => {
+    const image = await createImage(20, 10).toBuffer();
+    const { database, directory } = await createImport({ 'provinces/14.jpg': image, 'district/1346.jpg': image });
+    const warn = vi.spyOn(console, 'warn').mockImplementation(() => {});
+    onTestFinished(() => warn.mockRestore());
+    await importImages(database, directory);
+    expect(warn.mock.calls).toEqual([[expect.stringContaining(`Skipped ${path.join(directory, 'district')}:`)]]);
+  });
+
+  test('are found in a subdirectory of any letter case', async () => {
+    const { database, directory } = await createImport({ 'Provinces/14.jpg': await createImage(20, 10).toBuffer() });
+    expect(await importImages(database, directory)).toMatchObject([{ table: 'provinces', key: '14' }]);
+  });
+
   test('two files for one record are refused', async () => {
     const image = await createImage(20, 10).toBuffer();
     const { database, directory } = await createImport({ 'provinces/14.jpg': image, 'provinces/14.jpeg': image });

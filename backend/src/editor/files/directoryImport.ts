@@ -19,14 +19,18 @@ export interface RecordFile {
 
 const SYSTEM_FILE_PATTERN = /^(\..*|thumbs\.db|desktop\.ini)$/i;
 
+/** Lists the entries of `directory`, without those that the operating system adds. */
+export async function listEntryNames(directory: string): Promise<string[]> {
+  return (await readdir(directory)).filter((name) => !SYSTEM_FILE_PATTERN.test(name)).sort();
+}
+
 /** Lists the files that have one of `extensions`, and reports the others as skipped. */
 export async function listRecordFiles(
   table: TableName,
   directory: string,
   extensions: string[],
 ): Promise<RecordFile[]> {
-  const fileNames = (await readdir(directory)).filter((fileName) => !SYSTEM_FILE_PATTERN.test(fileName)).sort();
-  return fileNames.flatMap((fileName) => {
+  return (await listEntryNames(directory)).flatMap((fileName) => {
     const filePath = path.join(directory, fileName);
     const { name, ext } = path.parse(fileName);
     if (extensions.includes(ext.toLowerCase())) return { table, key: foldKey(name), filePath };

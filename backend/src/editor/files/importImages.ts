@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { InvalidDataError } from '@salname/dataset/node/dataDirectory';
@@ -7,7 +6,8 @@ import sharp from 'sharp';
 import type { Database } from '../../database/database';
 import type { Change } from '../../publishing/changes';
 import { IMAGE_PATH_PREFIX, storeFile } from '../../publishing/files';
-import { importRecordFiles, listRecordFiles } from './directoryImport';
+import { foldName } from '../tables/foldName';
+import { importRecordFiles, listEntryNames, listRecordFiles, type RecordFile } from './directoryImport';
 
 const IMAGE_TABLES = ['provinces', 'districts', 'institutions', 'news', 'people'] as const;
 const IMAGE_EXTENSIONS = ['.jpg', '.jpeg', '.png', '.webp', '.avif', '.tif', '.tiff'];
@@ -27,16 +27,27 @@ async function resizeImage(filePath: string, maximumPixels: number): Promise<Buf
   }
 }
 
+async function listImageFiles(directory: string): Promise<RecordFile[]> {
+  const entries = (await listEntryNames(directory)).map((name) => ({
+    entryPath: path.join(directory, name),
+    table: IMAGE_TABLES.find((table) => table === foldName(name)),
+  }));
+  const tableList = IMAGE_TABLES.join(', ');
+  if (entries.every(({ table }) => table === undefined)) {
+    throw new InvalidDataError([`${directory}: Expected a subdirectory named ${tableList}`]);
+  }
+  const files: RecordFile[] = [];
+  for (const { entryPath, table } of entries) {
+    if (table) files.push(...(await listRecordFiles(table, entryPath, IMAGE_EXTENSIONS)));
+    else console.warn(`Skipped ${entryPath}: expected a subdirectory named ${tableList}`);
+  }
+  return files;
+}
+
 /** Imports `<directory>/<table>/<id>.<extension>` as a person's photo or another record's cover. */
 export async function importImages(database: Database, directory: string): Promise<Change[]> {
-  const tables = IMAGE_TABLES.filter((table) => existsSync(path.join(directory, table)));
-  if (tables.length === 0) {
-    throw new InvalidDataError([`${directory}: Expected a subdirectory named ${IMAGE_TABLES.join(', ')}`]);
-  }
-  const files = await Promise.all(
-    tables.map((table) => listRecordFiles(table, path.join(directory, table), IMAGE_EXTENSIONS)),
-  );
-  return importRecordFiles(database, directory, files.flat(), async (transaction, { table, filePath }) => {
+  const files = await listImageFiles(directory);
+  return importRecordFiles(database, directory, files, async (transaction, { table, filePath }) => {
     const { column, maximumPixels } = table === 'people' ? PHOTO : COVER;
     const sha256 = await storeFile(transaction, 'image', await resizeImage(filePath, maximumPixels));
     return { [column]: `${IMAGE_PATH_PREFIX}${sha256}` };
