@@ -198,3 +198,12 @@ test.each([
 ])('%s is refused', async (_name, content, expectedMessage) => {
   await expect(readRecords('people', content)).rejects.toThrow(expectedMessage);
 });
+
+test.each(['table.xls', 'table.xlsb', 'table.xlsm', 'table.ods'])('%s is refused by its format', async (fileName) => {
+  await expect(readRecords('people', Buffer.from([0xff]), { fileName })).rejects.toThrow('Save the table as XLSX');
+});
+
+test('a directory is refused by its path', async () => {
+  const directory = writeTemporaryFiles({});
+  await expect(readTableFile(directory)).rejects.toThrow(`${directory}: Expected a CSV or XLSX file`);
+});

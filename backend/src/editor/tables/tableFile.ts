@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -5,6 +6,8 @@ import { InvalidDataError } from '@salname/dataset/node/dataDirectory';
 
 import { decodeText } from '../decodeText';
 import { parseDelimitedText } from './delimitedText';
+
+const UNSUPPORTED_EXTENSIONS = ['.xls', '.xlsb', '.xlsm', '.ods', '.numbers'];
 
 /** A number is a numeric XLSX cell. An XLSX date is ISO text, and an empty cell is ''. */
 export type Cell = string | number;
@@ -34,9 +37,12 @@ function cleanCell(cell: Cell): Cell {
 }
 
 async function readRows(filePath: string, options: TableFileOptions): Promise<TableRow[]> {
+  if (statSync(filePath, { throwIfNoEntry: false })?.isDirectory()) {
+    throw new InvalidDataError([`${filePath}: Expected a CSV or XLSX file, not a directory.`]);
+  }
   const content = await readFile(filePath);
   const extension = path.extname(filePath).toLowerCase();
-  if (['.xls', '.ods', '.numbers'].includes(extension)) {
+  if (UNSUPPORTED_EXTENSIONS.includes(extension)) {
     throw new InvalidDataError([`${filePath}: ${extension} is not supported. Save the table as XLSX or CSV.`]);
   }
   if (extension !== '.xlsx') return parseDelimitedText(filePath, decodeText(filePath, content, options.encoding));
