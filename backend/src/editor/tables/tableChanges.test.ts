@@ -183,6 +183,18 @@ test('every problem is reported in one run with its file, row, column and value'
   });
 });
 
+test('a mistyped id is one problem, which names the id', async () => {
+  await expect(readRecords('postings', 'id;endDate\ndeniz-ornek-41;25.11.2026')).rejects.toMatchObject({
+    problems: [expect.stringMatching(/^table\.csv:2: id = "deniz-ornek-41": No such record\. To add it, .*personId/)],
+  });
+});
+
+test('an empty unitId is one problem, although unitType follows from it', async () => {
+  await expect(readRecords('population', 'unitId;year;population\n;2030;100')).rejects.toMatchObject({
+    problems: ['table.csv:2: unitId = "": A value is required'],
+  });
+});
+
 test.each([
   ['an empty file', '', 'No header row found'],
   ['a header alone', 'id,fullName\n', 'No rows follow the header'],
@@ -194,7 +206,7 @@ test.each([
   ['an unquoted comma', 'id,fullName\nada,Örnek, Ada\n', 'table.csv:2: Cell 3 holds "Ada"'],
   ['an unclosed quote', 'id,fullName\nada,"Ada\n', 'Quote Not Closed'],
   ['a footer row', 'id,fullName\nada,Ada\nToplam,1\n', 'table.csv:3: id = "Toplam": No such record'],
-  ['a new record without a required column', 'id\nada\n', 'fullName = null: A value is required'],
+  ['a new record without a required column', 'id\nada\n', 'To add it, the file needs fullName'],
 ])('%s is refused', async (_name, content, expectedMessage) => {
   await expect(readRecords('people', content)).rejects.toThrow(expectedMessage);
 });

@@ -36,6 +36,11 @@ function assignPostingIds(rows: ParsedRow[], dataset: Dataset): void {
   }
 }
 
+/** An error about a row's key is reported on this column. */
+function getLastKeyColumn(table: TableName): string {
+  return getKeyColumns(table).at(-1) as string;
+}
+
 function mergeRow(table: TableName, { cells, values, errors }: ParsedRow, current: AnyRecord | undefined): AnyRecord {
   const record = { ...(current ?? createBlankRecord(table)), ...values };
   if (typeof values.unitId === 'string' && !values.unitType) record.unitType = getUnitType(values.unitId);
@@ -43,9 +48,15 @@ function mergeRow(table: TableName, { cells, values, errors }: ParsedRow, curren
   if (!current && /\p{Lu}/u.test(String(cells.id ?? '')))
     errors.set('id', 'No such record, and a new id is lower case');
 
+  const missingColumns: string[] = [];
   for (const { column, message } of findSchemaIssues(table, record)) {
-    if (errors.has(column)) continue;
-    errors.set(column, column in cells ? message : `${message} (the file has no such column, and the id is new)`);
+    if (column in cells) errors.set(column, errors.get(column) ?? message);
+    // `unitType` follows from `unitId`, whose own problem is reported.
+    else if (column !== 'unitType') missingColumns.push(column);
+  }
+  const keyColumn = getLastKeyColumn(table);
+  if (missingColumns.length > 0 && !errors.has(keyColumn)) {
+    errors.set(keyColumn, `No such record. To add it, the file needs ${missingColumns.join(', ')}`);
   }
   return record;
 }
@@ -75,7 +86,7 @@ export function createTableChanges(tableImport: TableImport, dataset: Dataset): 
   const changes = rows.map((row) => {
     const key = getRecordKey(table, row.values);
     const record = mergeRow(table, row, currentRecords.get(key));
-    const keyColumn = keyColumns.at(-1) as string;
+    const keyColumn = getLastKeyColumn(table);
     if (originByKey.has(key) && !row.errors.has(keyColumn))
       row.errors.set(keyColumn, `Repeats ${originByKey.get(key)}`);
     originByKey.set(key, row.origin);
