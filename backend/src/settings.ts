@@ -31,10 +31,16 @@ const settingsSchema = z
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-/** An empty variable counts as unset. Errors omit the values, since DATABASE_URL holds a password. */
-export function readSettings(environment: Record<string, string | undefined>): Settings {
+export type Environment = Record<string, string | undefined>;
+
+/** An empty variable counts as unset. Errors omit the values, which can hold a password. */
+export function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
-  const result = settingsSchema.safeParse(variables);
+  const result = schema.safeParse(variables);
   if (result.success) return result.data;
   throw new InvalidDataError(result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`));
+}
+
+export function readSettings(environment: Environment): Settings {
+  return parseEnvironment(settingsSchema, environment);
 }

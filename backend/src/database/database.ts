@@ -1,13 +1,12 @@
+import type { DeviceRegistration } from '@salname/dataset/alerts';
 import type { AnyRecord, TableName } from '@salname/dataset/tables';
 import { CamelCasePlugin, type ColumnType, type Generated, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
-import type { PushTables } from '../push/tables';
-
 export type FileKind = 'text' | 'pdf' | 'image';
 
 /** Names are camelCase here and snake_case in SQL. */
-export interface Tables extends PushTables {
+export interface Tables {
   versions: {
     version: number;
     contentHash: string;
@@ -30,6 +29,7 @@ export interface Tables extends PushTables {
     origin: string;
   };
   files: { kind: FileKind; sha256: string; content: Buffer };
+  devices: DeviceRegistration;
 }
 
 export type Database = Kysely<Tables>;

@@ -2,8 +2,9 @@ import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import type { DevicePlatform } from '@salname/dataset/alerts';
-import { InvalidDataError } from '@salname/dataset/node/dataDirectory';
 import { z } from 'zod';
+
+import { type Environment, parseEnvironment } from '../settings';
 
 const CREDENTIAL_VARIABLES: Record<DevicePlatform, string[]> = {
   ios: ['APNS_URL', 'APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_BUNDLE_ID'],
@@ -72,19 +73,12 @@ export interface PushSettings {
 }
 
 /** Throws when a platform's credentials are incomplete or unreadable. An empty variable counts as unset. */
-export function readPushSettings(environment: Record<string, string | undefined>): PushSettings {
-  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-
-  function readPlatformSettings<Settings>(platform: DevicePlatform, schema: z.ZodType<Settings>): Settings | null {
-    if (!CREDENTIAL_VARIABLES[platform].some((name) => name in variables)) return null;
-    const result = schema.safeParse(variables);
-    if (result.success) return result.data;
-    throw new InvalidDataError(result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`));
-  }
-
+export function readPushSettings(environment: Environment): PushSettings {
+  const hasCredentials = (platform: DevicePlatform): boolean =>
+    CREDENTIAL_VARIABLES[platform].some((name) => environment[name]);
   return {
-    ios: readPlatformSettings('ios', apnsSettingsSchema),
-    android: readPlatformSettings('android', fcmSettingsSchema),
+    ios: hasCredentials('ios') ? parseEnvironment(apnsSettingsSchema, environment) : null,
+    android: hasCredentials('android') ? parseEnvironment(fcmSettingsSchema, environment) : null,
   };
 }
 

@@ -24,7 +24,7 @@ export interface PushWorker {
 }
 
 /**
- * Takes the place of `PgBoss.work`, which sleeps between jobs and leaves a rejection unhandled when the database
+ * Replaces `PgBoss.work`, which sleeps between jobs and leaves a rejection unhandled when the database
  * fails during one. A job is deleted before the next is fetched, so a crash repeats at most one batch.
  */
 async function processJobs(context: DeliveryContext, signal: AbortSignal): Promise<void> {

@@ -12,7 +12,7 @@ export class RateLimitError extends InvalidDataError {}
 
 function createRequestOptions(): RequestInit {
   return {
-    // Followed by hand, so that each hop is throttled.
+    // Followed manually, so that each hop is throttled.
     redirect: 'manual',
     headers: { 'user-agent': 'Salname document mirror', accept: 'application/pdf' },
     signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),

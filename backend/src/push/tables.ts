@@ -1,5 +1,0 @@
-import type { DeviceRegistration } from '@salname/dataset/alerts';
-
-export interface PushTables {
-  devices: DeviceRegistration;
-}
