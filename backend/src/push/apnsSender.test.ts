@@ -1,4 +1,8 @@
+import { connect, createServer } from 'node:net';
+import { pipeline } from 'node:stream';
+
 import { createApnsError } from '../../../dev/push/apnsMock';
+import { listenOnLoopback } from '../../../dev/push/mockServer';
 import { createAlert, createRegistration } from '../../../dev/testing/alerts';
 import { startTestPushMocks } from '../../../dev/testing/pushMocks';
 import { createApnsSender } from './apnsSender';
@@ -60,4 +64,24 @@ test('asks for a retry when APNs is unreachable', async () => {
   await mocks.close();
 
   expect(await sender.sendAlert(alert, recipient)).toMatchObject({ status: 'retry' });
+});
+
+test('opens a new connection after a timeout', async () => {
+  const settings = (await startTestPushMocks()).settings.ios!;
+  const { hostname, port } = new URL(settings.url);
+  let connectionCount = 0;
+  const proxy = await listenOnLoopback(
+    createServer((socket) => {
+      connectionCount += 1;
+      // The first connection stays open and never answers.
+      if (connectionCount > 1) pipeline(socket, connect(Number(port), hostname), socket, () => {});
+    }),
+  );
+  onTestFinished(proxy.close);
+  const sender = createApnsSender({ ...settings, url: `https://${proxy.host}` });
+  onTestFinished(sender.close);
+
+  const results = [await sender.sendAlert(alert, recipient), await sender.sendAlert(alert, recipient)];
+
+  expect(results).toMatchObject([{ status: 'retry' }, { status: 'sent' }]);
 });

@@ -6,6 +6,7 @@ import type { ApnsSettings } from './settings';
 
 const INVALID_TOKEN_REASONS = ['BadDeviceToken', 'ExpiredToken', 'Unregistered'];
 const PERMANENT_REASONS = ['DeviceTokenNotForTopic', 'Forbidden', 'PayloadTooLarge'];
+const TIMEOUT_MESSAGE = 'apn write timeout';
 
 /** APNs sends no Retry-After header; its documentation prescribes this delay after a 5xx status. */
 const SERVER_ERROR_DELAY_SECONDS = 15 * 60;
@@ -17,9 +18,9 @@ function classifyFailure({ status, response, error }: ResponseFailure): Delivery
   return { status: 'retry', reason, minDelaySeconds: Number(status) >= 500 ? SERVER_ERROR_DELAY_SECONDS : 0 };
 }
 
-export function createApnsSender({ url, token, bundleId, rootCertificate }: ApnsSettings): PushSender {
+function createProvider({ url, token, rootCertificate }: ApnsSettings): apn.Provider {
   const { hostname, port } = new URL(url);
-  const provider = new apn.Provider({
+  return new apn.Provider({
     address: hostname,
     port: Number(port || 443),
     token,
@@ -28,11 +29,15 @@ export function createApnsSender({ url, token, bundleId, rootCertificate }: Apns
     // The library retries without a delay. The queue retries instead.
     connectionRetryLimit: 0,
   });
+}
+
+export function createApnsSender(settings: ApnsSettings): PushSender {
+  let provider = createProvider(settings);
 
   return {
     async sendAlert(alert, { pushToken, language }) {
       const notification = new apn.Notification({
-        topic: bundleId,
+        topic: settings.bundleId,
         pushType: 'alert',
         collapseId: alert.id,
         expiry: alert.expiryTime,
@@ -41,7 +46,13 @@ export function createApnsSender({ url, token, bundleId, rootCertificate }: Apns
         // expo-notifications reads a notification's data from `body`.
         payload: { body: alert.payload },
       });
-      const [failure] = (await provider.send(notification, pushToken)).failed;
+      const requestProvider = provider;
+      const [failure] = (await requestProvider.send(notification, pushToken)).failed;
+      // The library keeps a connection that has stopped answering, as after a firewall dropped it.
+      if (failure?.error?.message === TIMEOUT_MESSAGE && requestProvider === provider) {
+        void provider.shutdown();
+        provider = createProvider(settings);
+      }
       return failure ? classifyFailure(failure) : { status: 'sent' };
     },
     // The shutdown callback is never called after a failed connection, so nothing waits for it.
