@@ -17,8 +17,8 @@ export function splitPartialDate(date: string): DateParts {
 
 export function isPartialDate(value: string): boolean {
   if (!PARTIAL_DATE_PATTERN.test(value)) return false;
-  const { year, month, day } = splitPartialDate(value);
-  if (month === undefined || day === undefined || day <= 28) return true;
+  if (value.slice(8) <= '28') return true;
+  const { year, month = 1, day = 1 } = splitPartialDate(value);
   return day <= new Date(Date.UTC(year, month, 0)).getUTCDate();
 }
 
