@@ -1,14 +1,18 @@
 import { INSTITUTION_TYPES } from '../records/institutions';
+import type { Delta } from '../sync/protocol';
 import type { TableName } from '../tables';
 import { getGroupIndex, type SearchGroup } from './groups';
 
 export interface EntrySource {
   groups: SearchGroup[];
-  /** Every table that `sql` reads. */
-  tables: TableName[];
+  /** The table whose records are the entries, under the same ids. */
+  table: Exclude<TableName, 'population'>;
+  /** The other tables that `sql` reads. */
+  joinedTables: TableName[];
   /**
    * Selects groupIndex, id, priority (higher wins a tie), name, aliases (other names, separated
-   * by `;`), codes (plate codes or citations, likewise), context (words that narrow a search) and details.
+   * by `;`), codes (plate codes or citations, likewise), context (words that narrow a search), details
+   * and searchName (the name again, from `filterText` where the table has it, which saves normalizing it).
    */
   sql: string;
 }
@@ -35,24 +39,27 @@ const CONSTITUTION_ID = 'anayasa-2709';
 export const ENTRY_SOURCES: EntrySource[] = [
   {
     groups: ['provinces'],
-    tables: ['provinces'],
+    table: 'provinces',
+    joinedTables: [],
     sql: `SELECT ${getGroupIndex('provinces')}, id, population, name, ${buildAliasesSql('provinces')}, id, '',
         json_object('unit', json_object('id', id, 'name', name, 'provinceId', id, 'provinceName', name),
-          'isCentral', 0, 'population', population, 'aliases', json(aliases))
+          'isCentral', 0, 'population', population, 'aliases', json(aliases)), filterText
       FROM provinces`,
   },
   {
     groups: ['districts'],
-    tables: ['districts', 'provinces'],
+    table: 'districts',
+    joinedTables: ['provinces'],
     sql: `SELECT ${getGroupIndex('districts')}, district.id, district.population, district.name,
         ${buildAliasesSql('district')}, '', ${PROVINCE_NAMES_SQL},
         json_object('unit', ${UNIT_NAMES_SQL}, 'isCentral', isCentral,
-          'population', district.population, 'aliases', json(district.aliases))
+          'population', district.population, 'aliases', json(district.aliases)), district.filterText
       FROM districts AS district JOIN provinces AS province ON province.id = district.provinceId`,
   },
   {
     groups: ['people'],
-    tables: ['people', 'postings', 'districts', 'provinces'],
+    table: 'people',
+    joinedTables: ['postings', 'districts', 'provinces'],
     sql: `SELECT ${getGroupIndex('people')}, id,
         (SELECT coalesce(max(CASE title WHEN 'governor' THEN 3 WHEN 'district_governor' THEN 2 ELSE 1 END), 0)
           FROM postings WHERE personId = people.id AND endDate IS NULL),
@@ -60,12 +67,13 @@ export const ENTRY_SOURCES: EntrySource[] = [
         json_object('photoUrl', photoUrl, 'postings', (
           SELECT json_group_array(json_object('id', postings.id, 'title', title,
             'startDate', startDate, 'endDate', endDate, 'unit', ${UNIT_NAMES_SQL}) ORDER BY postings.id)
-          FROM postings ${UNIT_JOIN_SQL} WHERE personId = people.id))
+          FROM postings ${UNIT_JOIN_SQL} WHERE personId = people.id)), filterText
       FROM people`,
   },
   {
     groups: ['legislation', 'caseLaw'],
-    tables: ['documents'],
+    table: 'documents',
+    joinedTables: [],
     // Core documents first, then standing legislation before gazette entries, then the newest.
     sql: `SELECT iif(category IN ('court_decision', 'audit_decision'),
           ${getGroupIndex('caseLaw')}, ${getGroupIndex('legislation')}), id,
@@ -73,24 +81,33 @@ export const ENTRY_SOURCES: EntrySource[] = [
         title, iif(id = '${CONSTITUTION_ID}', 'Anayasa', ''), 
         coalesce(number || CASE docType WHEN 'law' THEN ';' || number || ' kanun'
           WHEN 'presidential_decree' THEN ';' || number || ' kararname' ELSE '' END, ''),
-        coalesce(number || ' sayılı', ''),
-        json_object('docType', docType, 'category', category, 'number', number, 'date', date)
+        coalesce(number || ' sayili', ''),
+        json_object('docType', docType, 'category', category, 'number', number, 'date', date), title
       FROM documents WHERE duplicateOfId IS NULL`,
   },
   {
     groups: ['institutions'],
-    tables: ['institutions', 'districts', 'provinces'],
+    table: 'institutions',
+    joinedTables: ['districts', 'provinces'],
     sql: `SELECT ${getGroupIndex('institutions')}, institutions.id, ${INSTITUTION_RANK_SQL} * 10000 - unitId,
-        nameTr, '', '', concat_ws(';', district.name, ${PROVINCE_NAMES_SQL}),
-        json_object('type', type, 'unit', ${UNIT_NAMES_SQL})
+        nameTr, '', '', trim(concat_ws(' ', district.filterText, province.filterText, ${buildAliasesSql('province')})),
+        json_object('type', type, 'unit', ${UNIT_NAMES_SQL}), institutions.filterText
       FROM institutions ${UNIT_JOIN_SQL}`,
   },
   {
     groups: ['articles', 'news'],
-    tables: ['news'],
+    table: 'news',
+    joinedTables: [],
     sql: `SELECT iif(kind = 'article', ${getGroupIndex('articles')}, ${getGroupIndex('news')}), id,
         ${buildDateNumberSql('publishedAt')}, title, coalesce(titleEn, ''), '', concat_ws(' ', summary, summaryEn),
-        json_object('titleEn', titleEn, 'publishedAt', publishedAt)
+        json_object('titleEn', titleEn, 'publishedAt', publishedAt), title
       FROM news`,
   },
 ];
+
+/** A change in a joined table can reach any entry, as a renamed province reaches its districts. */
+export function listAffectedIds({ table, joinedTables }: EntrySource, { from, tables }: Delta): string[] | 'all' {
+  const isChanged = (name: TableName): boolean => tables[name].changed.length > 0 || tables[name].removed.length > 0;
+  if (from === 0 || joinedTables.some(isChanged)) return 'all';
+  return tables[table].changed.map(({ id }) => id).concat(tables[table].removed);
+}

@@ -3,7 +3,6 @@ import type { SearchGroup } from './groups';
 import { createNameKey } from './nameKey';
 
 export interface EntryFields {
-  group: SearchGroup;
   name: string;
   aliases: string;
   codes: string;
@@ -17,6 +16,8 @@ export interface EntryText {
   context: string;
 }
 
+/** A longer name is specific enough as a phrase, and its key would only enlarge the index. */
+const MAX_KEYED_NAME_LENGTH = 80;
 const LAW_TITLE_SUFFIX = ' kanunu';
 
 function normalizeNames(names: string): string[] {
@@ -24,7 +25,7 @@ function normalizeNames(names: string): string[] {
 }
 
 /** Other ways to write an entry's whole name, which add no searchable words. */
-function listNameVariants({ group, codes, context }: EntryFields, names: string[]): string[] {
+function listNameVariants(group: SearchGroup, { codes, context }: EntryFields, names: string[]): string[] {
   if (group === 'districts') {
     return normalizeNames(context).flatMap((province) =>
       names.flatMap((name) => [`${province} ${name}`, `${name} ${province}`]),
@@ -38,8 +39,11 @@ function listNameVariants({ group, codes, context }: EntryFields, names: string[
   return variants;
 }
 
-export function createEntryText(fields: EntryFields): EntryText {
-  const names = [normalizeSearchText(fields.name), ...normalizeNames(fields.aliases)];
-  const keys = names.concat(listNameVariants(fields, names)).map(createNameKey);
-  return { name: names.concat(keys).join(' '), context: normalizeSearchText(fields.context) };
+export function createEntryText(group: SearchGroup, fields: EntryFields): EntryText {
+  const names = [normalizeSearchText(fields.name)].concat(normalizeNames(fields.aliases));
+  const keys = names
+    .concat(listNameVariants(group, fields, names))
+    .filter(({ length }) => length <= MAX_KEYED_NAME_LENGTH)
+    .map(createNameKey);
+  return { name: `${names.join(' ')} ${keys.join(' ')}`, context: normalizeSearchText(fields.context) };
 }

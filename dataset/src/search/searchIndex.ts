@@ -1,14 +1,14 @@
 import type { SqlExecutor } from '../sqlite/database';
 import type { Delta } from '../sync/protocol';
-import type { TableName } from '../tables';
 import { buildEntryKeySql, hashRecordId } from './entryKey';
-import { ENTRY_SOURCES, type EntrySource } from './entrySources';
-import { createEntryText } from './entryText';
+import { ENTRY_SOURCES, type EntrySource, listAffectedIds } from './entrySources';
+import { createEntryText, type EntryFields } from './entryText';
 import { getGroupIndex, SEARCH_GROUPS, type SearchGroup } from './groups';
-import { updateVocabulary, VOCABULARY_TABLES_SQL } from './vocabulary';
+import { addNewWords, removeUnusedWords, VOCABULARY_TABLES_SQL } from './vocabulary';
 
 const BATCH_ROW_COUNT = 500;
 const ENTRY_COLUMNS = 'groupIndex, id, priority, name, aliases, codes, context, details';
+const SOURCE_COLUMNS = `${ENTRY_COLUMNS}, searchName`;
 
 export const SEARCH_TABLES_SQL = `
   CREATE TABLE searchEntries (
@@ -31,42 +31,59 @@ export const SEARCH_TABLES_SQL = `
   ${VOCABULARY_TABLES_SQL}
 `;
 
-type PendingRow = [
-  rowid: number,
-  groupIndex: number,
-  id: string,
-  name: string,
-  aliases: string,
-  codes: string,
-  context: string,
-];
+interface PendingRow extends EntryFields {
+  rowid: number;
+  groupIndex: number;
+  id: string;
+}
 
-/** Removes the entries that differ from `sources`, and leaves the missing ones in `pendingEntries`. */
-async function diffEntries(transaction: SqlExecutor, sources: EntrySource[]): Promise<void> {
-  const groupIndexes = sources.flatMap(({ groups }) => groups.map(getGroupIndex));
+/** Fills `pendingEntries` with what `source` selects now, and `staleEntries` with what the index holds for it. */
+async function collectEntries(transaction: SqlExecutor, source: EntrySource, ids: string[] | 'all'): Promise<void> {
+  const idCondition = ids === 'all' ? 'true' : 'id IN (SELECT value FROM json_each(?))';
+  const parameters = ids === 'all' ? [] : [JSON.stringify(ids)];
+  await transaction.query(
+    `WITH source (${SOURCE_COLUMNS}) AS (${source.sql}) INSERT INTO pendingEntries SELECT * FROM source WHERE ${idCondition}`,
+    parameters,
+  );
+  await transaction.query(
+    `INSERT INTO staleEntries SELECT entryKey FROM searchEntries
+      WHERE groupIndex IN (${source.groups.map(getGroupIndex).join(', ')}) AND ${idCondition}`,
+    parameters,
+  );
+}
+
+/** An entry that is both stale and pending has not changed, and stays as it is. */
+async function skipUnchangedEntries(transaction: SqlExecutor): Promise<void> {
   await transaction.executeScript(`
-    INSERT INTO pendingEntries ${sources.map(({ sql }) => sql).join(' UNION ALL ')};
-
-    CREATE TEMP TABLE unchangedEntries (entryKey INTEGER PRIMARY KEY, pendingRowid);
-    INSERT INTO unchangedEntries
-      SELECT entryKey, pendingEntries.rowid FROM pendingEntries CROSS JOIN searchEntries USING (${ENTRY_COLUMNS});
+    CREATE TEMP TABLE unchangedEntries AS
+      SELECT entryKey, pendingEntries.rowid AS pendingRowid
+      FROM pendingEntries CROSS JOIN searchEntries USING (${ENTRY_COLUMNS});
     DELETE FROM pendingEntries WHERE rowid IN (SELECT pendingRowid FROM unchangedEntries);
+    DELETE FROM staleEntries WHERE entryKey IN (SELECT entryKey FROM unchangedEntries);
+    DROP TABLE unchangedEntries;
+  `);
+}
 
-    CREATE TEMP TABLE staleEntries AS
-      SELECT entryKey FROM searchEntries
-      WHERE groupIndex IN (${groupIndexes.join(', ')})
-        AND entryKey NOT IN (SELECT entryKey FROM unchangedEntries);
+/** False when every stale entry comes back with the same words, as a person does after a new posting. */
+async function canLoseWords(transaction: SqlExecutor): Promise<boolean> {
+  const rows = await transaction.query(
+    `SELECT name, aliases, context FROM searchEntries WHERE entryKey IN staleEntries
+      EXCEPT SELECT name, aliases, context FROM pendingEntries LIMIT 1`,
+  );
+  return rows.length > 0;
+}
+
+async function removeStaleEntries(transaction: SqlExecutor): Promise<void> {
+  await transaction.executeScript(`
     DELETE FROM searchText WHERE rowid IN staleEntries;
     DELETE FROM searchEntries WHERE entryKey IN staleEntries;
-
-    DROP TABLE unchangedEntries;
-    DROP TABLE staleEntries;
   `);
 }
 
 async function readPendingRows(transaction: SqlExecutor, afterRowid: number): Promise<PendingRow[]> {
   const [result] = await transaction.query<{ rows: string }>(
-    `SELECT json_group_array(json_array(rowid, groupIndex, id, name, aliases, codes, context)) AS rows
+    `SELECT json_group_array(json_object('rowid', rowid, 'groupIndex', groupIndex, 'id', id,
+        'name', searchName, 'aliases', aliases, 'codes', codes, 'context', context)) AS rows
       FROM (SELECT rowid, * FROM pendingEntries WHERE rowid > ? ORDER BY rowid LIMIT ${BATCH_ROW_COUNT})`,
     [afterRowid],
   );
@@ -77,17 +94,17 @@ async function readPendingRows(transaction: SqlExecutor, afterRowid: number): Pr
 async function normalizePendingEntries(transaction: SqlExecutor): Promise<void> {
   let rows = await readPendingRows(transaction, 0);
   while (rows.length > 0) {
-    const texts = rows.map(([rowid, groupIndex, id, name, aliases, codes, context]) => {
-      const text = createEntryText({ group: SEARCH_GROUPS[groupIndex] as SearchGroup, name, aliases, codes, context });
-      return [rowid, hashRecordId(id), text.name, text.context];
+    const texts = rows.map((row) => {
+      const text = createEntryText(SEARCH_GROUPS[row.groupIndex] as SearchGroup, row);
+      return [row.rowid, hashRecordId(row.id), text.name, text.context];
     });
     await transaction.query(
       `INSERT INTO pendingTexts
         SELECT pendingEntries.rowid, ${buildEntryKeySql('groupIndex', 'priority', 'value ->> 1')}, value ->> 2, value ->> 3
-        FROM json_each(?) CROSS JOIN pendingEntries ON pendingEntries.rowid = value ->> 0`,
+        FROM jsonb_each(?) CROSS JOIN pendingEntries ON pendingEntries.rowid = value ->> 0`,
       [JSON.stringify(texts)],
     );
-    rows = await readPendingRows(transaction, rows.at(-1)?.[0] ?? 0);
+    rows = await readPendingRows(transaction, rows.at(-1)?.rowid ?? 0);
   }
 }
 
@@ -115,24 +132,27 @@ async function insertPendingEntries(transaction: SqlExecutor): Promise<void> {
 
 /**
  * Brings the search index in line with the rows, after `delta` has been written to them. SQLite
- * compares the entries with their sources, which also finds those that changed through another
- * row, such as the districts of a renamed province. Only changed entries are normalized again.
+ * compares the affected entries with their sources, and only those that differ are normalized again.
  */
 export async function updateSearchIndex(transaction: SqlExecutor, delta: Delta): Promise<void> {
-  const isSnapshot = delta.from === 0;
-  const isChanged = (table: TableName): boolean =>
-    isSnapshot || delta.tables[table].changed.length > 0 || delta.tables[table].removed.length > 0;
-  const sources = ENTRY_SOURCES.filter(({ tables }) => tables.some(isChanged));
-  if (sources.length === 0) return;
+  const scopes = ENTRY_SOURCES.map((source) => ({ source, ids: listAffectedIds(source, delta) })).filter(
+    ({ ids }) => ids === 'all' || ids.length > 0,
+  );
+  if (scopes.length === 0) return;
 
   await transaction.executeScript(`
-    CREATE TEMP TABLE pendingEntries (${ENTRY_COLUMNS});
+    CREATE TEMP TABLE staleEntries (entryKey INTEGER PRIMARY KEY);
+    CREATE TEMP TABLE pendingEntries (${SOURCE_COLUMNS});
     CREATE TEMP TABLE pendingTexts (pendingRowid INTEGER PRIMARY KEY, entryKey INTEGER, nameText, contextText);
   `);
-  await diffEntries(transaction, sources);
+  for (const { source, ids } of scopes) await collectEntries(transaction, source, ids);
+  await skipUnchangedEntries(transaction);
+  const shouldPruneWords = await canLoseWords(transaction);
+  await removeStaleEntries(transaction);
   await normalizePendingEntries(transaction);
   await insertPendingEntries(transaction);
-  if (isSnapshot) await transaction.query("INSERT INTO searchText (searchText) VALUES ('optimize')");
-  await updateVocabulary(transaction);
-  await transaction.executeScript('DROP TABLE pendingEntries; DROP TABLE pendingTexts;');
+  if (delta.from === 0) await transaction.query("INSERT INTO searchText (searchText) VALUES ('optimize')");
+  if (shouldPruneWords) await removeUnusedWords(transaction);
+  await addNewWords(transaction);
+  await transaction.executeScript('DROP TABLE staleEntries; DROP TABLE pendingEntries; DROP TABLE pendingTexts;');
 }

@@ -27,14 +27,15 @@ export const VOCABULARY_TABLES_SQL = `
   END;
 `;
 
-/** Copies the words of the FTS index. Numbers and name keys sort below `a`, and are left out. */
-export async function updateVocabulary(transaction: SqlExecutor): Promise<void> {
-  await transaction.executeScript(`
-    CREATE TEMP TABLE currentWords AS SELECT term FROM searchTextTerms WHERE term >= 'a' AND length(term) >= 4;
-    DELETE FROM searchWords WHERE word NOT IN currentWords;
-    INSERT OR IGNORE INTO searchWords SELECT term FROM currentWords;
-    DROP TABLE currentWords;
-  `);
+/** The words of the FTS index. Numbers and name keys sort below `a`, and are left out. */
+const INDEXED_WORDS_SQL = "SELECT term FROM searchTextTerms WHERE term >= 'a' AND length(term) >= 4";
+
+export async function addNewWords(transaction: SqlExecutor): Promise<void> {
+  await transaction.query(`INSERT INTO searchWords ${INDEXED_WORDS_SQL} AND term NOT IN searchWords`);
+}
+
+export async function removeUnusedWords(transaction: SqlExecutor): Promise<void> {
+  await transaction.query(`DELETE FROM searchWords WHERE word NOT IN (${INDEXED_WORDS_SQL})`);
 }
 
 /** If segment i is the first intact one, i edits precede it and shift it, and the rest follow it. */

@@ -8,18 +8,21 @@ import { NAME_COLUMNS } from './schema';
 
 const BATCH_ROW_COUNT = 500;
 
-function encodeRecord(table: TableName, record: AnyRecord): unknown[] {
-  const values = tableColumns[table].map(({ name }) => record[name]);
+function encodeRecords(table: TableName, records: AnyRecord[]): unknown[][] {
+  const columnNames = tableColumns[table].map(({ name }) => name);
   const nameColumn = NAME_COLUMNS[table];
-  if (nameColumn) {
-    const name = record[nameColumn] as string;
-    values.push(createSortKey(name), normalizeSearchText(name));
-  }
-  return values;
+  return records.map((record) => {
+    const values = columnNames.map((columnName) => record[columnName]);
+    if (nameColumn) {
+      const name = record[nameColumn] as string;
+      values.push(createSortKey(name), normalizeSearchText(name));
+    }
+    return values;
+  });
 }
 
 function buildValueList(columnCount: number): string {
-  return Array.from({ length: columnCount }, (_, index) => `value ->> ${index}`).join(', ');
+  return Array.from({ length: columnCount }, (_, index) => `value ->> '$[${index}]'`).join(', ');
 }
 
 /** Each batch is one JSON parameter, so it crosses the native bridge once. */
@@ -27,7 +30,7 @@ async function writeRecords(transaction: SqlExecutor, table: TableName, records:
   const columnCount = tableColumns[table].length + (NAME_COLUMNS[table] ? 2 : 0);
   const sql = `INSERT OR REPLACE INTO ${table} SELECT ${buildValueList(columnCount)} FROM jsonb_each(?)`;
   for (let offset = 0; offset < records.length; offset += BATCH_ROW_COUNT) {
-    const rows = records.slice(offset, offset + BATCH_ROW_COUNT).map((record) => encodeRecord(table, record));
+    const rows = encodeRecords(table, records.slice(offset, offset + BATCH_ROW_COUNT));
     await transaction.query(sql, [JSON.stringify(rows)]);
   }
 }

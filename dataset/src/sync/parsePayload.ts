@@ -3,7 +3,9 @@ import { z } from 'zod';
 import { type AnyRecord, getRecordKey, mapTables, TABLE_NAMES, type TableName, tableSchemas } from '../tables';
 import { type Delta, deltaHeaderSchema, InvalidPayloadError, type Manifest, manifestSchema } from './protocol';
 
-const BATCH_ROW_COUNT = 2000;
+/** A timer costs up to a frame on a phone, so validation yields by elapsed time and not after each batch. */
+const MAX_TASK_MS = 30;
+const BATCH_ROW_COUNT = 500;
 
 /** Leaves the records unchecked, since checking a snapshot in one call would block the UI. */
 const deltaEnvelopeSchema = deltaHeaderSchema.extend({
@@ -12,8 +14,14 @@ const deltaEnvelopeSchema = deltaHeaderSchema.extend({
   ),
 });
 
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+/** Returns a function that yields to the event loop once the current task has run for MAX_TASK_MS. */
+function createYielder(): () => Promise<void> {
+  let taskStartTime = performance.now();
+  return async () => {
+    if (performance.now() - taskStartTime < MAX_TASK_MS) return;
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    taskStartTime = performance.now();
+  };
 }
 
 function parseJson<Output>(text: string, schema: z.ZodType<Output>): Output {
@@ -24,12 +32,17 @@ function parseJson<Output>(text: string, schema: z.ZodType<Output>): Output {
   }
 }
 
-async function validateRecords(table: TableName, records: unknown[], removedKeys: string[]): Promise<void> {
+async function validateRecords(
+  table: TableName,
+  records: unknown[],
+  removedKeys: string[],
+  yieldIfDue: () => Promise<void>,
+): Promise<void> {
   if (records.length === 0) return;
   const recordSchema = z.compile<z.ZodType>(tableSchemas[table]);
   const keys = new Set(removedKeys);
   for (let index = 0; index < records.length; index++) {
-    if (index % BATCH_ROW_COUNT === 0) await yieldToEventLoop();
+    if (index % BATCH_ROW_COUNT === 0) await yieldIfDue();
     const record = records[index];
     if (!recordSchema.validate(record)) {
       const { error } = recordSchema.safeParse(record);
@@ -48,11 +61,12 @@ export function parseManifest(bytes: Uint8Array): Manifest {
 
 /** Checks every record's schema and key, yielding between batches. Throws InvalidPayloadError. */
 export async function parseDelta(bytes: Uint8Array): Promise<Delta> {
+  const yieldIfDue = createYielder();
   const text = new TextDecoder().decode(bytes);
-  await yieldToEventLoop();
+  await yieldIfDue();
   const delta = parseJson(text, deltaEnvelopeSchema);
   for (const table of TABLE_NAMES) {
-    await validateRecords(table, delta.tables[table].changed, delta.tables[table].removed);
+    await validateRecords(table, delta.tables[table].changed, delta.tables[table].removed, yieldIfDue);
   }
   return delta as Delta;
 }

@@ -1,8 +1,11 @@
+const NORMALIZED_TEXT_PATTERN = /^(?:[a-z0-9]+(?: [a-z0-9]+)*)?$/;
+
 /**
  * Folds text for matching: lower case, no diacritics, no apostrophe suffixes, and words
  * separated by single spaces. `İZMİR'in` and `izmir` both give `izmir`.
  */
 export function normalizeSearchText(text: string): string {
+  if (NORMALIZED_TEXT_PATTERN.test(text)) return text;
   return text
     .normalize('NFD')
     .toLowerCase()
