@@ -41,7 +41,7 @@ export const ENTRY_SOURCES: EntrySource[] = [
     groups: ['provinces'],
     table: 'provinces',
     joinedTables: [],
-    sql: `SELECT ${getGroupIndex('provinces')}, id, population, name, ${buildAliasesSql('provinces')}, id, '',
+    sql: `SELECT ${getGroupIndex('provinces')}, id, population, name, ${buildAliasesSql('provinces')}, id, id,
         json_object('unit', json_object('id', id, 'name', name, 'provinceId', id, 'provinceName', name),
           'isCentral', 0, 'population', population, 'aliases', json(aliases)), filterText
       FROM provinces`,
@@ -74,13 +74,14 @@ export const ENTRY_SOURCES: EntrySource[] = [
     groups: ['legislation', 'caseLaw'],
     table: 'documents',
     joinedTables: [],
-    // Core documents first, then standing legislation before gazette entries, then the newest.
+    // Core documents first, then laws, then other standing legislation, then the newest.
     sql: `SELECT iif(category IN ('court_decision', 'audit_decision'),
           ${getGroupIndex('caseLaw')}, ${getGroupIndex('legislation')}), id,
-        (isCore * 2 + (section = 'legislation')) * 30000000 + ${buildDateNumberSql('date')},
-        title, iif(id = '${CONSTITUTION_ID}', 'Anayasa', ''), 
+        (isCore * 3 + (section = 'legislation') + (docType IS 'law')) * 21000000 + ${buildDateNumberSql('date')},
+        title, iif(id = '${CONSTITUTION_ID}', 'Anayasa;T.C. Anayasası;1982 Anayasası', ''),
         coalesce(number || CASE docType WHEN 'law' THEN ';' || number || ' kanun'
-          WHEN 'presidential_decree' THEN ';' || number || ' kararname' ELSE '' END, ''),
+          WHEN 'presidential_decree' THEN ';' || number || ' kararname' ELSE '' END
+          || iif(category = 'circular', ';genelge ' || number, ''), ''),
         coalesce(number || ' sayili', ''),
         json_object('docType', docType, 'category', category, 'number', number, 'date', date), title
       FROM documents WHERE duplicateOfId IS NULL`,

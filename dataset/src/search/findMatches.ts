@@ -2,7 +2,7 @@ import type { SqlExecutor } from '../sqlite/database';
 import { buildGroupRangeSql } from './entryKey';
 import { type ArticleReference, type GroupResult, SEARCH_GROUPS, type SearchGroup, type SearchHit } from './groups';
 import type { Interpretation } from './interpretQuery';
-import { buildTierExpressions, MATCH_TIERS, type TierExpressions } from './matchTiers';
+import { buildStemExpressions, buildTierExpressions, MATCH_TIERS, type TierExpressions } from './matchTiers';
 import { createNameKey } from './nameKey';
 import type { Corrections } from './vocabulary';
 
@@ -39,8 +39,9 @@ const MATCHES_SQL = `
   )
   SELECT groupIndex, totalCount, probeIndex, id, name, details FROM matches ORDER BY probeIndex, entryKey`;
 
-function buildExpressions({ terms, isWholeNameOnly }: Interpretation, corrections: Corrections): TierExpressions {
-  if (!isWholeNameOnly) return buildTierExpressions(terms, corrections);
+function buildExpressions({ terms, matching }: Interpretation, corrections: Corrections): TierExpressions {
+  if (matching === 'stems') return buildStemExpressions(terms);
+  if (matching !== 'wholeName') return buildTierExpressions(terms, corrections);
   const wholeName = createNameKey(terms.join(' '));
   return { byTier: { wholeName }, anyTier: wholeName };
 }

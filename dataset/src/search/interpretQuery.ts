@@ -1,19 +1,21 @@
+import { expandAbbreviations } from './abbreviations';
 import { translateEnglishTerms } from './englishTerms';
 import { type ArticleReference, SEARCH_GROUPS, type SearchGroup } from './groups';
-import { parseLegalCitation } from './legalCitation';
+import { parseLegalCitation, restoreClauseLetter } from './legalCitation';
 import { getUnitGroup, type OfficeQuery } from './officeQuery';
 
 /** One reading of a query: the terms to look for, and where. */
 export interface Interpretation {
   groups: readonly SearchGroup[];
   terms: string[];
-  isWholeNameOnly?: boolean;
+  /** Replaces the usual matching by words, prefixes and typos. */
+  matching?: 'wholeName' | 'stems';
   reference?: ArticleReference;
 }
 
 const UNIT_TYPE_WORDS: [SearchGroup, string[]][] = [
-  ['provinces', ['ili', 'province']],
-  ['districts', ['ilcesi', 'ilce', 'district']],
+  ['provinces', ['ili', 'il', 'province']],
+  ['districts', ['ilcesi', 'ilce', 'ilceleri', 'district', 'districts']],
 ];
 
 /** `pendik ilcesi` looks for `pendik` among the districts. */
@@ -23,22 +25,37 @@ function interpretUnitType(terms: string[]): Interpretation[] {
   );
 }
 
-/** The literal reading comes first and wins a tie: `2026/15` is a circular before it is article 15 of law 2026. */
-export function interpretQuery(text: string, office: OfficeQuery | null): Interpretation[] {
+/**
+ * `text` is `query`, normalized. The literal reading comes first and wins a tie: `2026/15` is a
+ * circular before it is article 15 of law 2026.
+ */
+export function interpretQuery(query: string, text: string, office: OfficeQuery | null): Interpretation[] {
   const terms = text.split(' ');
   const interpretations: Interpretation[] = [{ groups: SEARCH_GROUPS, terms }, ...interpretUnitType(terms)];
-  const translation = translateEnglishTerms(text);
-  if (translation) interpretations.push({ groups: SEARCH_GROUPS, terms: translation.split(' ') });
+  const expandedText = expandAbbreviations(text);
+  const translation = translateEnglishTerms(expandedText) ?? expandedText;
+  if (translation !== text) interpretations.push({ groups: SEARCH_GROUPS, terms: translation.split(' ') });
   if (office) {
     const { title, subjectTerms, isTitleFirst } = office;
     const groups: SearchGroup[] = isTitleFirst ? [getUnitGroup(title), 'people'] : [getUnitGroup(title)];
     interpretations.push({ groups, terms: subjectTerms }, ...interpretUnitType(subjectTerms));
   }
-  const citation = parseLegalCitation(text);
+  const citation = parseLegalCitation(expandedText);
   if (citation && citation.subject !== text) {
-    const { subject, isNumber, reference } = citation;
+    const { subject, isNumber } = citation;
+    const reference = citation.reference && restoreClauseLetter(citation.reference, query);
     const subjectTerms = (translateEnglishTerms(subject) ?? subject).split(' ');
-    interpretations.push({ groups: ['legislation'], terms: subjectTerms, isWholeNameOnly: isNumber, reference });
+    interpretations.push({
+      groups: ['legislation'],
+      terms: subjectTerms,
+      matching: isNumber ? 'wholeName' : undefined,
+      reference,
+    });
   }
   return interpretations;
+}
+
+export function addStemmedInterpretations(interpretations: Interpretation[]): Interpretation[] {
+  const stemmable = interpretations.filter(({ matching }) => matching !== 'wholeName');
+  return [...interpretations, ...stemmable.map((reading) => ({ ...reading, matching: 'stems' as const }))];
 }

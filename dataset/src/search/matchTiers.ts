@@ -1,5 +1,6 @@
 import { isWithinEdits } from './editDistance';
 import { createNameKey } from './nameKey';
+import { getStemPrefix, listStems } from './stems';
 import type { Corrections } from './vocabulary';
 
 /** Best first. */
@@ -13,7 +14,10 @@ export const MATCH_TIERS = [
   'context',
   'wholeNameOneTypo',
   'wholeNameTwoTypos',
+  'stemName',
   'typo',
+  'stemPrefix',
+  'stemContext',
 ] as const;
 
 export type MatchTier = (typeof MATCH_TIERS)[number];
@@ -65,6 +69,7 @@ export function buildTierExpressions(terms: string[], corrections: Corrections):
   const correctedExpression = isSingleTerm ? `name : ${correctedTerms}` : `(${correctedTerms})`;
 
   const wholeName = createNameKey(text);
+  const stemNames = isSingleTerm ? listStems(text) : [];
   const byTier = {
     wholeName,
     phrase: isSingleTerm ? undefined : `name : "${text}"`,
@@ -75,11 +80,27 @@ export function buildTierExpressions(terms: string[], corrections: Corrections):
     context: isSingleTerm ? text : `${text}*`,
     wholeNameOneTypo: buildWholeNameExpression(oneTypoNames),
     wholeNameTwoTypos: buildWholeNameExpression(twoTypoNames),
+    stemName: buildWholeNameExpression(stemNames),
     typo: terms.some((term) => corrections.get(term)?.length) ? correctedExpression : undefined,
   };
   const otherExpressions = isSingleTerm ? [text] : joinedPrefixes;
   return {
     byTier,
-    anyTier: buildUnion([wholeName, correctedExpression, ...otherExpressions, ...nameCorrections.map(createNameKey)]),
+    anyTier: buildUnion([
+      wholeName,
+      correctedExpression,
+      ...otherExpressions,
+      ...nameCorrections.concat(stemNames).map(createNameKey),
+    ]),
   };
+}
+
+/** Matches the terms in any inflection: `ankara valilik`, `ozel idare kanunu`. A number matches only itself. */
+export function buildStemExpressions(terms: string[]): TierExpressions {
+  const inflections = terms
+    .map((term) => (/\d/.test(term) ? term : buildUnion([`${getStemPrefix(term)}*`, ...listStems(term)])))
+    .join(' AND ');
+  const stemPrefix = `name : (${inflections})`;
+  const stemContext = terms.length > 1 ? `(${inflections})` : undefined;
+  return { byTier: { stemPrefix, stemContext }, anyTier: stemContext ?? stemPrefix };
 }

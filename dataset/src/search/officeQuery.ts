@@ -14,10 +14,12 @@ const TITLE_PHRASES: [PostingTitle, string[]][] = [
   ['deputy_governor', ['vali', 'yardimcisi']],
   ['deputy_governor', ['vali', 'yardimcilari']],
   ['deputy_governor', ['vali', 'yrd']],
+  ['deputy_governor', ['vali', 'muavini']],
   ['deputy_governor', ['deputy', 'governor']],
   ['district_governor', ['district', 'governor']],
   ['district_governor', ['kaymakami']],
   ['district_governor', ['kaymakam']],
+  ['district_governor', ['kaymakamlari']],
   ['governor', ['valisi']],
   ['governor', ['vali']],
   ['governor', ['governor']],
@@ -28,7 +30,7 @@ const TRAILING_FILLER_PATTERN = / (kim|kimdir)$/;
 
 function isTitleWord(term: string, word: string): boolean {
   // `valilik` and `kaymakamlik` name the institution, however close they are to a title.
-  return !/^(vali|kaymakam)l/.test(term) && isWithinEdits(term, word, getAllowedEditCount(term));
+  return !/^(vali|kaymakam)l(?!ar)/.test(term) && isWithinEdits(term, word, getAllowedEditCount(term));
 }
 
 /** The query's last term may be unfinished, provided that it is distinctive: `valis`, `vali yar`. */

@@ -20,6 +20,7 @@ import { createSnapshot } from '../sync/protocol';
 import type { Dataset } from '../tables';
 import { hashRecordId } from './entryKey';
 import { searchDataset } from './searchDataset';
+import { findCorrections } from './vocabulary';
 
 const BOLU = SAMPLE_DATASET.provinces[0]!;
 
@@ -43,6 +44,12 @@ it('finds an added record despite a typo in its new word', async () => {
 it('no longer finds a record by its previous name', async () => {
   const changed = [{ ...GEREDE, name: 'Örnekkent' }];
   expect(await findIds(await openDatabase(SAMPLE_DATASET, { districts: { changed } }), 'gerede')).toEqual([]);
+});
+
+it('no longer corrects a term to the words of a removed record', async () => {
+  const added = { districts: { changed: [{ ...GEREDE, id: '9001', name: 'Denemeköy' }] } };
+  const database = await openDatabase(SAMPLE_DATASET, added, { districts: { removed: ['9001'] } });
+  expect((await findCorrections(database, ['denemekyo'])).get('denemekyo')).toEqual([]);
 });
 
 it('finds a district by the new name of its province', async () => {

@@ -8,6 +8,7 @@ import { getAllowedEditCount, isWithinEdits } from './editDistance';
 
 const SEGMENT_OFFSETS = [0, 3, 6];
 const SEGMENT_LENGTH = 2;
+const MAX_UNTYPED_LENGTH = 11;
 
 function listSegmentKeysSql(word: string): string[] {
   return SEGMENT_OFFSETS.map(
@@ -38,15 +39,18 @@ export async function removeUnusedWords(transaction: SqlExecutor): Promise<void>
   await transaction.query(`DELETE FROM searchWords WHERE word NOT IN (${INDEXED_WORDS_SQL})`);
 }
 
-/** If segment i is the first intact one, i edits precede it and shift it, and the rest follow it. */
-function listSegmentKeys(term: string): string[] {
+/**
+ * If segment i is the first intact one, i edits precede it and shift it, and the rest follow it.
+ * The words may have up to `untypedLength` further letters.
+ */
+function listSegmentKeys(term: string, untypedLength = 0): string[] {
   const editCount = getAllowedEditCount(term);
   return SEGMENT_OFFSETS.slice(0, editCount + 1).flatMap((offset, precedingEditCount) => {
     const followingEditCount = editCount - precedingEditCount;
     const keys: string[] = [];
     for (let shift = -precedingEditCount; shift <= precedingEditCount; shift++) {
       const segment = term.slice(offset + shift, offset + shift + SEGMENT_LENGTH);
-      for (let growth = -followingEditCount; growth <= followingEditCount; growth++) {
+      for (let growth = -followingEditCount; growth <= followingEditCount + untypedLength; growth++) {
         keys.push(`${offset}:${term.length - shift + growth}${segment}`);
       }
     }
@@ -66,7 +70,7 @@ export async function findCorrections(database: SqlExecutor, terms: string[]): P
     `SELECT (SELECT group_concat(word) FROM json_each(term.value) AS segment
         CROSS JOIN searchSegments ON segmentKey = segment.value) AS words
       FROM json_each(?) AS term`,
-    [JSON.stringify(correctableTerms.map(listSegmentKeys))],
+    [JSON.stringify(correctableTerms.map((term) => listSegmentKeys(term)))],
   );
   return new Map(
     correctableTerms.map((term, index) => {
@@ -75,4 +79,19 @@ export async function findCorrections(database: SqlExecutor, terms: string[]): P
       return [term, [...new Set(candidates.filter((word) => word !== term && isWithinEdits(term, word, editCount)))]];
     }),
   );
+}
+
+/** Finds the words that begin with `term`, within its typo budget: `diyrab` gives `diyarbakir`. */
+export async function findCompletions(database: SqlExecutor, term: string): Promise<string[]> {
+  const editCount = getAllowedEditCount(term);
+  if (editCount === 0) return [];
+
+  const rows = await database.query<{ word: string }>(
+    'SELECT DISTINCT word FROM json_each(?) CROSS JOIN searchSegments ON segmentKey = value ORDER BY word',
+    [JSON.stringify(listSegmentKeys(term, MAX_UNTYPED_LENGTH))],
+  );
+  const prefixLengths = Array.from({ length: 2 * editCount + 1 }, (_, index) => term.length - editCount + index);
+  return rows
+    .map(({ word }) => word)
+    .filter((word) => prefixLengths.some((length) => isWithinEdits(term, word.slice(0, length), editCount)));
 }
