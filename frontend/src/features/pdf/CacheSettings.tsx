@@ -26,7 +26,7 @@ export function CacheSettings(): ReactNode {
   const { t } = useTranslation(['pdf', 'common']);
   const { formatByteCount } = useFormatter();
   const { fileCache } = useServices();
-  const getPdfCache = usePdfCache();
+  const pdfCache = usePdfCache();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const {
@@ -36,7 +36,7 @@ export function CacheSettings(): ReactNode {
   } = useQuery({
     queryKey: ['cacheUsage'],
     async queryFn() {
-      const pdfs = await (await getPdfCache()).listPdfs();
+      const pdfs = await pdfCache.listPdfs();
       return {
         pdfCount: pdfs.length,
         pdfByteCount: pdfs.reduce((sum, { byteCount }) => sum + byteCount, 0),
@@ -48,7 +48,7 @@ export function CacheSettings(): ReactNode {
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
   const clearing = useMutation({
-    mutationFn: async () => Promise.all([(await getPdfCache()).clearPdfs(), fileCache.clearImages()]),
+    mutationFn: () => Promise.all([pdfCache.clearPdfs(), fileCache.clearImages()]),
     onSuccess: () => showToast(t('cache.cleared')),
     onError: () => showToast(t('cache.clearFailed')),
     onSettled: () => refetch(),

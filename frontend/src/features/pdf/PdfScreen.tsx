@@ -34,7 +34,7 @@ export function PdfScreen({ id }: { id: string }): ReactNode {
 function PdfFileScreen({ source }: { source: PdfSource }): ReactNode {
   const { t } = useTranslation();
   const { fileCache } = useServices();
-  const getPdfCache = usePdfCache();
+  const pdfCache = usePdfCache();
   const { query, progress, cancelDownload } = usePdfFile(source);
   const { title } = source.document;
   const file = !query.isFetching && query.data?.status === 'available' ? query.data : null;
@@ -45,9 +45,7 @@ function PdfFileScreen({ source }: { source: PdfSource }): ReactNode {
   }
 
   function downloadAgain(fileName: string): void {
-    getPdfCache()
-      .then((cache) => cache.removePdf(fileName))
-      .then(retry, retry);
+    pdfCache.removePdf(fileName).then(retry, retry);
   }
 
   function renderContent(): ReactNode {

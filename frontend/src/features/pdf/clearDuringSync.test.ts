@@ -9,13 +9,13 @@ import { createNodeApi } from '../../../../dev/testing/nodeApi';
 import { createSamplePdf } from '../../../../dev/testing/samplePdf';
 import { createDelta, createPeople } from '../../../../dev/testing/syncFixtures';
 import { installApp, launchApp, serveDelta } from '../../../../dev/testing/testPhone';
-import { openCacheDatabase, PdfCache } from './pdfCache';
+import { createPdfDatabase, PdfCache } from './pdfCache';
 import type { PdfSource } from './pdfSource';
 
 it('sync fault 10: clearing the cache during the apply affects neither', async () => {
   const { storage } = await installApp(40);
   const dataset = await launchApp(storage);
-  const cacheDatabase = await openCacheDatabase(storage);
+  const cacheDatabase = createPdfDatabase(storage);
   onTestFinished(cacheDatabase.close);
   const files = createMemoryFileCache({ ...createNodeApi(null), fetch: async () => new Response(createSamplePdf()) });
   const cache = new PdfCache(cacheDatabase, files);

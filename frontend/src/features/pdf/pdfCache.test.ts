@@ -1,16 +1,16 @@
-import { cpSync } from 'node:fs';
+import { cpSync, writeFileSync } from 'node:fs';
 import type { RequestListener, ServerResponse } from 'node:http';
 import path from 'node:path';
 
-import { openNodeConnection } from '@salname/dataset/node/sqliteConnection';
 import { onTestFinished } from 'vitest';
 
 import { createMemoryFileCache, type MemoryFiles } from '../../../../dev/fakes/memoryFileCache';
+import { createDatabaseFiles } from '../../../../dev/testing/fileStorage';
 import { startLoopbackServer } from '../../../../dev/testing/loopbackServer';
 import { computeSha256, createNodeApi } from '../../../../dev/testing/nodeApi';
 import { createSamplePdf } from '../../../../dev/testing/samplePdf';
 import { createTemporaryDirectory } from '../../../../dev/testing/temporaryDirectory';
-import { openCacheDatabase, PdfCache } from './pdfCache';
+import { createPdfDatabase, PdfCache } from './pdfCache';
 import type { PdfLocation, PdfSource } from './pdfSource';
 import { resolvePdf } from './resolvePdf';
 
@@ -39,14 +39,12 @@ async function serveStalledPdf() {
   return { location: await location, openResponse };
 }
 
-async function launchApp({
+function launchApp({
   directory = createTemporaryDirectory(),
   contents = new Map() as MemoryFiles,
   timeoutMs = 30_000,
 } = {}) {
-  const database = await openCacheDatabase({
-    openConnection: async (fileName) => openNodeConnection(path.join(directory, fileName)),
-  });
+  const database = createPdfDatabase(createDatabaseFiles(directory));
   onTestFinished(database.close);
   const files = createMemoryFileCache(createNodeApi(null), contents);
   const cache = new PdfCache(database, files, { maxByteCount: MAX_BYTE_COUNT, timeoutMs });
@@ -61,7 +59,7 @@ async function launchApp({
 
 describe('opening a PDF', () => {
   it('serves an opened PDF offline', async () => {
-    const { openPdf } = await launchApp();
+    const { openPdf } = launchApp();
     const location = await serve(sendPdf);
     await openPdf('law', [location]);
 
@@ -69,13 +67,13 @@ describe('opening a PDF', () => {
   });
 
   it('reports a PDF that was never opened as unavailable offline', async () => {
-    const { openPdf } = await launchApp();
+    const { openPdf } = launchApp();
 
     expect(await openPdf('law', [await serve(sendPdf)], { isOnline: false })).toMatchObject({ reason: 'offline' });
   });
 
   it('does not request a cached PDF again', async () => {
-    const { openPdf } = await launchApp();
+    const { openPdf } = launchApp();
     const handleRequest = vi.fn(sendPdf);
     const location = await serve(handleRequest, PDF);
     await openPdf('law', [location]);
@@ -85,7 +83,7 @@ describe('opening a PDF', () => {
   });
 
   it('reports progress up to the size of the file', async () => {
-    const { openPdf } = await launchApp();
+    const { openPdf } = launchApp();
     const onProgress = vi.fn();
     await openPdf('law', [await serve(sendPdf)], { onProgress });
 
@@ -93,7 +91,7 @@ describe('opening a PDF', () => {
   });
 
   it('leaves the official site alone when the mirror works', async () => {
-    const { openPdf } = await launchApp();
+    const { openPdf } = launchApp();
     const handleOfficialRequest = vi.fn(sendPdf);
     await openPdf('law', [await serve(sendPdf, PDF), await serve(handleOfficialRequest)]);
 
@@ -101,14 +99,14 @@ describe('opening a PDF', () => {
   });
 
   it('uses the official site when the mirror fails', async () => {
-    const { openPdf } = await launchApp();
+    const { openPdf } = launchApp();
     const mirror = await serve((_request, response) => response.writeHead(503).end(), PDF);
 
     expect(await openPdf('law', [mirror, await serve(sendPdf)])).toMatchObject(AVAILABLE);
   });
 
   it('replaces a cached copy when the mirror has a new version', async () => {
-    const { openPdf, contents } = await launchApp();
+    const { openPdf, contents } = launchApp();
     await openPdf('law', [await serve(sendPdf, PDF)]);
     await openPdf('law', [await serve((_request, response) => response.end(REVISED_PDF), REVISED_PDF)]);
 
@@ -116,7 +114,7 @@ describe('opening a PDF', () => {
   });
 
   it('serves the old copy as outdated when the new version cannot be downloaded', async () => {
-    const { openPdf } = await launchApp();
+    const { openPdf } = launchApp();
     await openPdf('law', [await serve(sendPdf, PDF)]);
     const mirror = await serve((_request, response) => response.writeHead(503).end(), REVISED_PDF);
 
@@ -124,12 +122,12 @@ describe('opening a PDF', () => {
   });
 
   it('opens a cached PDF after the container has moved', async () => {
-    const firstLaunch = await launchApp();
+    const firstLaunch = launchApp();
     const location = await serve(sendPdf);
     await firstLaunch.openPdf('law', [location]);
     const directory = createTemporaryDirectory();
     cpSync(firstLaunch.directory, directory, { recursive: true });
-    const secondLaunch = await launchApp({ directory, contents: new Map(firstLaunch.contents) });
+    const secondLaunch = launchApp({ directory, contents: new Map(firstLaunch.contents) });
 
     expect(await secondLaunch.openPdf('law', [location], { isOnline: false })).toMatchObject({ fileName: 'law.pdf' });
   });
@@ -146,27 +144,27 @@ describe('files that are never treated as cached', () => {
     ['an HTML page', (_request, response) => response.end('<html>Not found</html>'), 'invalidResponse'],
     ['an empty body', (_request, response) => response.end(), 'invalidResponse'],
   ])('keeps nothing of %s', async (_name, handleRequest, reason) => {
-    const { openPdf, contents } = await launchApp();
+    const { openPdf, contents } = launchApp();
 
     expect(await openPdf('law', [await serve(handleRequest)])).toEqual({ status: 'unavailable', reason });
     expect(contents.size).toBe(0);
   });
 
   it('rejects a mirror response with another digest', async () => {
-    const { openPdf } = await launchApp();
+    const { openPdf } = launchApp();
 
     expect(await openPdf('law', [await serve(sendPdf, REVISED_PDF)])).toMatchObject({ reason: 'invalidResponse' });
   });
 
   it('times out when the body stalls', async () => {
-    const { openPdf } = await launchApp({ timeoutMs: 100 });
+    const { openPdf } = launchApp({ timeoutMs: 100 });
     const { location } = await serveStalledPdf();
 
     expect(await openPdf('law', [location])).toMatchObject({ reason: 'transferFailure' });
   });
 
   it('keeps nothing of a cancelled download and tries no other location', async () => {
-    const { openPdf, contents } = await launchApp();
+    const { openPdf, contents } = launchApp();
     const { location, openResponse } = await serveStalledPdf();
     const controller = new AbortController();
     const resolution = openPdf('law', [location, await serve(sendPdf)], { signal: controller.signal });
@@ -181,7 +179,7 @@ describe('files that are never treated as cached', () => {
     ['removed', (contents) => contents.clear()],
     ['truncated', (contents) => contents.set('law.pdf', new Uint8Array(10))],
   ])('forgets a file that the OS %s', async (_name, damageFile) => {
-    const { openPdf, contents } = await launchApp();
+    const { openPdf, contents } = launchApp();
     const location = await serve(sendPdf);
     await openPdf('law', [location]);
     damageFile(contents);
@@ -190,7 +188,7 @@ describe('files that are never treated as cached', () => {
   });
 
   it('deletes the partial file of a killed process', async () => {
-    const { cache, contents } = await launchApp({ contents: new Map([['law.1.part', new Uint8Array(10)]]) });
+    const { cache, contents } = launchApp({ contents: new Map([['law.1.part', new Uint8Array(10)]]) });
     await cache.listPdfs();
 
     expect(contents.size).toBe(0);
@@ -199,7 +197,7 @@ describe('files that are never treated as cached', () => {
 
 describe('the size limit', () => {
   it('evicts the least recently used PDF', async () => {
-    const { openPdf, contents } = await launchApp();
+    const { openPdf, contents } = launchApp();
     const location = await serve(sendPdf);
     for (const cacheKey of ['first', 'second', 'first', 'third']) await openPdf(cacheKey, [location]);
 
@@ -207,7 +205,7 @@ describe('the size limit', () => {
   });
 
   it('refuses a mirror whose published size is over the limit without a request', async () => {
-    const { openPdf } = await launchApp();
+    const { openPdf } = launchApp();
     const handleRequest = vi.fn(sendPdf);
     const mirror = { ...(await serve(handleRequest, PDF)), byteCount: MAX_BYTE_COUNT + 1 };
 
@@ -219,7 +217,7 @@ describe('the size limit', () => {
     ['Content-Length', (_request, response) => response.writeHead(200, { 'content-length': 260e6 }).write(PDF)],
     ['unannounced length', (_request, response) => response.write(Buffer.alloc(MAX_BYTE_COUNT + 1))],
   ])('stops a download whose %s is over the limit, and evicts nothing', async (_name, handleRequest) => {
-    const { openPdf, contents } = await launchApp();
+    const { openPdf, contents } = launchApp();
     await openPdf('law', [await serve(sendPdf)]);
 
     expect(await openPdf('issue', [await serve(handleRequest)])).toMatchObject({ reason: 'tooLarge' });
@@ -229,7 +227,7 @@ describe('the size limit', () => {
 
 describe('clearing the cache', () => {
   it('deletes every cached PDF', async () => {
-    const { cache, openPdf, contents } = await launchApp();
+    const { cache, openPdf, contents } = launchApp();
     await openPdf('law', [await serve(sendPdf)]);
     await cache.clearPdfs();
 
@@ -237,7 +235,7 @@ describe('clearing the cache', () => {
   });
 
   it('lets a download in progress complete', async () => {
-    const { cache, openPdf, contents } = await launchApp();
+    const { cache, openPdf, contents } = launchApp();
     const { location, openResponse } = await serveStalledPdf();
     const resolution = openPdf('law', [location]);
     const response = await openResponse;
@@ -248,4 +246,13 @@ describe('clearing the cache', () => {
     expect(await resolution).toMatchObject(AVAILABLE);
     expect([...contents.keys()]).toEqual(['law.pdf']);
   });
+});
+
+it('downloads a PDF again after the cache database became corrupt', async () => {
+  const location = await serve(sendPdf);
+  const { contents, directory, openPdf } = launchApp();
+  await openPdf('law', [location]);
+  writeFileSync(path.join(directory, 'pdfCache.db'), 'not a database'.repeat(1000));
+
+  expect(await launchApp({ contents, directory }).openPdf('law', [location])).toMatchObject(AVAILABLE);
 });

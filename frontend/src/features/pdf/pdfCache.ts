@@ -1,7 +1,7 @@
-import { createDatabase, type Database, type SqlExecutor } from '@salname/dataset/sqlite/database';
+import type { Database, SqlExecutor } from '@salname/dataset/sqlite/database';
 import { migrateDatabase, type Migration } from '@salname/dataset/sqlite/migrate';
 
-import type { DatabaseStorage } from '@/services/databaseStorage';
+import { createCacheDatabase, type DatabaseFiles } from '@/database/recoverableDatabase';
 import type { FileCacheService, TransferOptions } from '@/services/fileCache';
 
 import { downloadPdf, type VerifiedFile } from './downloadPdf';
@@ -139,8 +139,6 @@ async function saveAsMostRecent(transaction: SqlExecutor, { fileName, sha256, by
 }
 
 /** The table has its own file, because an app update can replace the dataset's. */
-export async function openCacheDatabase(storage: Pick<DatabaseStorage, 'openConnection'>): Promise<Database> {
-  const database = createDatabase(await storage.openConnection(DATABASE_FILE_NAME));
-  await migrateDatabase(database, MIGRATIONS);
-  return database;
+export function createPdfDatabase(storage: DatabaseFiles): Database {
+  return createCacheDatabase(storage, DATABASE_FILE_NAME, (database) => migrateDatabase(database, MIGRATIONS));
 }

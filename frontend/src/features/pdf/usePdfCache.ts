@@ -1,17 +1,13 @@
-import { useQueryClient } from '@tanstack/react-query';
-
+import type { DatabaseStorage } from '@/services/databaseStorage';
 import { useServices } from '@/services/services';
 
-import { openCacheDatabase, PdfCache } from './pdfCache';
+import { createPdfDatabase, PdfCache } from './pdfCache';
 
-/** Returns a function that resolves to the app's one PdfCache, which opens on first use. */
-export function usePdfCache(): () => Promise<PdfCache> {
-  const queryClient = useQueryClient();
+const cachesByStorage = new WeakMap<DatabaseStorage, PdfCache>();
+
+export function usePdfCache(): PdfCache {
   const { databaseStorage, fileCache } = useServices();
-  return () =>
-    queryClient.ensureQueryData({
-      queryKey: ['pdfCache'],
-      queryFn: async () => new PdfCache(await openCacheDatabase(databaseStorage), fileCache),
-      gcTime: Infinity,
-    });
+  const cache = cachesByStorage.get(databaseStorage) ?? new PdfCache(createPdfDatabase(databaseStorage), fileCache);
+  cachesByStorage.set(databaseStorage, cache);
+  return cache;
 }

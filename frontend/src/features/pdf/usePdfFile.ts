@@ -19,7 +19,7 @@ interface PdfFile {
 /** Finds or downloads the PDF. Leaving the screen cancels the download; reconnecting starts it. */
 export function usePdfFile(source: PdfSource): PdfFile {
   const { network } = useServices();
-  const getPdfCache = usePdfCache();
+  const pdfCache = usePdfCache();
   const activeController = useRef<AbortController>(null);
   const [progress, setProgress] = useState<TransferProgress | null>(null);
 
@@ -27,13 +27,13 @@ export function usePdfFile(source: PdfSource): PdfFile {
   const query = useQuery({
     queryKey: ['pdfFile', useId(), source.cacheKey, source.currentSha256],
     gcTime: 0,
-    async queryFn({ signal }) {
+    queryFn({ signal }) {
       const controller = new AbortController();
       activeController.current = controller;
       signal.addEventListener('abort', () => controller.abort());
       setProgress(null);
       const options = { isOnline: network.isOnline(), signal: controller.signal, onProgress: setProgress };
-      return resolvePdf(await getPdfCache(), source, options);
+      return resolvePdf(pdfCache, source, options);
     },
   });
 

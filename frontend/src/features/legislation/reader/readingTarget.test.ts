@@ -1,6 +1,6 @@
-import { openNodeConnection } from '@salname/dataset/node/sqliteConnection';
-
 import { createFictionalLaw, FICTIONAL_LAW_TEXT } from '../../../../../dev/testing/fictionalLaw';
+import { createDatabaseFiles } from '../../../../../dev/testing/fileStorage';
+import { createTemporaryDirectory } from '../../../../../dev/testing/temporaryDirectory';
 import { storeText } from '../store/downloadTexts';
 import { readBlocks, readStoredText } from '../store/readText';
 import { createTextDatabase } from '../store/textDatabase';
@@ -8,7 +8,7 @@ import type { StoredText } from '../store/types';
 import { type ReadingRequest, resolveReadingTarget } from './readingTarget';
 
 async function resolveRequest(request: ReadingRequest, source = FICTIONAL_LAW_TEXT) {
-  const database = createTextDatabase({ openConnection: async () => openNodeConnection(':memory:') });
+  const database = createTextDatabase(createDatabaseFiles(createTemporaryDirectory()));
   await storeText(database, createFictionalLaw(), Buffer.from(source));
   const text = (await readStoredText(database, 'kanun-9901')) as StoredText;
   const { blockIndex, highlight, missing } = await resolveReadingTarget(database, text, request);

@@ -1,7 +1,7 @@
-import { createDatabase, type Database } from '@salname/dataset/sqlite/database';
+import type { Database } from '@salname/dataset/sqlite/database';
 import { migrateDatabase, type Migration } from '@salname/dataset/sqlite/migrate';
 
-import type { DatabaseStorage } from '@/services/databaseStorage';
+import { createCacheDatabase, type DatabaseFiles } from '@/database/recoverableDatabase';
 
 /** Apart from the dataset, so that replacing the dataset keeps the downloaded texts. */
 export const TEXT_FILE_NAME = 'texts.db';
@@ -42,37 +42,10 @@ const SCHEMA_SQL = `
 /** A released migration never changes. After a parser change, append one that empties the tables. */
 const TEXT_MIGRATIONS: Migration[] = [(transaction) => transaction.executeScript(SCHEMA_SQL)];
 
-type TextStorage = Pick<DatabaseStorage, 'openConnection'>;
-
-async function openMigratedDatabase(storage: TextStorage): Promise<Database> {
-  const database = createDatabase(await storage.openConnection(TEXT_FILE_NAME));
-  try {
+export function createTextDatabase(storage: DatabaseFiles): Database {
+  return createCacheDatabase(storage, TEXT_FILE_NAME, async (database) => {
     // Takes effect only before the first table exists; it returns the space of removed texts to the phone.
     await database.executeScript('PRAGMA auto_vacuum = FULL');
     await migrateDatabase(database, TEXT_MIGRATIONS);
-    return database;
-  } catch (error) {
-    await database.close();
-    throw error;
-  }
-}
-
-/** Opens the file on first use, so that a launch does not wait for it. A failed open is retried by the next call. */
-export function createTextDatabase(storage: TextStorage): Database {
-  let opening: Promise<Database> | null = null;
-
-  function getDatabase(): Promise<Database> {
-    opening ??= openMigratedDatabase(storage).catch((error: unknown) => {
-      opening = null;
-      throw error;
-    });
-    return opening;
-  }
-
-  return {
-    query: async (sql, parameters) => (await getDatabase()).query(sql, parameters),
-    executeScript: async (sql) => (await getDatabase()).executeScript(sql),
-    runTransaction: async (work) => (await getDatabase()).runTransaction(work),
-    close: async () => (await opening)?.close(),
-  };
+  });
 }

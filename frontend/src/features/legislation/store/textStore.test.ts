@@ -1,11 +1,15 @@
-import { openNodeConnection } from '@salname/dataset/node/sqliteConnection';
+import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
 import type { LegalDocument } from '@salname/dataset/records/documents';
 import type { Database } from '@salname/dataset/sqlite/database';
 
 import { openBundledDatabase } from '../../../../../dev/testing/databases';
 import { createFictionalLaw, FICTIONAL_LAW_TEXT } from '../../../../../dev/testing/fictionalLaw';
+import { createDatabaseFiles } from '../../../../../dev/testing/fileStorage';
 import { startLoopbackServer } from '../../../../../dev/testing/loopbackServer';
 import { computeSha256, createNodeApi } from '../../../../../dev/testing/nodeApi';
+import { createTemporaryDirectory } from '../../../../../dev/testing/temporaryDirectory';
 import {
   downloadText,
   downloadTexts,
@@ -15,7 +19,7 @@ import {
 } from './downloadTexts';
 import { readBlocks, readStoredText, readStoredTexts } from './readText';
 import { findInText, searchTexts } from './searchTexts';
-import { createTextDatabase } from './textDatabase';
+import { createTextDatabase, TEXT_FILE_NAME } from './textDatabase';
 import type { StoredText } from './types';
 import { removeTexts } from './writeText';
 
@@ -26,6 +30,7 @@ const amendedLaw = createFictionalLaw({}, AMENDED_TEXT);
 let bodies: Map<string, string>;
 let requestCount: number;
 let server: Awaited<ReturnType<typeof startLoopbackServer>>;
+let directory: string;
 let textDatabase: Database;
 let services: TextServices;
 
@@ -37,7 +42,8 @@ beforeEach(async () => {
     const body = bodies.get(request.url ?? '');
     response.writeHead(body ? 200 : 404).end(body);
   });
-  textDatabase = createTextDatabase({ openConnection: async () => openNodeConnection(':memory:') });
+  directory = createTemporaryDirectory();
+  textDatabase = createTextDatabase(createDatabaseFiles(directory));
   services = { api: createNodeApi(server.url), textDatabase };
 });
 
@@ -170,4 +176,19 @@ describe('search', () => {
     await downloadText(services, { ...amendedLaw, id: 'kanun-9902' });
     expect(await findInText(textDatabase, await getStoredLaw(), 'balon')).toEqual([]);
   });
+});
+
+test.each([
+  ['its header', 0],
+  ['a page that opening does not read', 8192],
+])('a file that is corrupt from %s is emptied and stores texts again', async (_, offset) => {
+  await downloadText(services, law);
+  await textDatabase.close();
+  const filePath = path.join(directory, TEXT_FILE_NAME);
+  writeFileSync(filePath, readFileSync(filePath).fill(0xff, offset));
+  const reopenedDatabase = createTextDatabase(createDatabaseFiles(directory));
+
+  expect(await readStoredTexts(reopenedDatabase)).toEqual([]);
+  await downloadText({ ...services, textDatabase: reopenedDatabase }, law);
+  expect(await readStoredTexts(reopenedDatabase)).toHaveLength(1);
 });
