@@ -14,7 +14,7 @@ const MAX_RANGE_LENGTH = 200;
 const MAX_TITLE_LENGTH = 220;
 
 const PREFIX = '(?:Ek|EK|Ge[çc]ici|GE[ÇC][İI]C[İI]|Muvakkat|Mükerrer|MÜKERRER) ';
-// `l` is a typist's or a scanner's 1.
+// `l` is a typist's or a scanner's 1, and in `KISlM` their I.
 const NUMBER = '(?:l?\\d{1,4}l?)';
 const RANGE_END = `(?: ?(?:[${DASHES}]{1,2}|ila|ilâ|ve) ?\\d{1,4}(?= ?[${DASHES}]|$))*`;
 const ARTICLE_PATTERN = new RegExp(
@@ -23,9 +23,9 @@ const ARTICLE_PATTERN = new RegExp(
     `(?: ?\\[\\d+\\])*)(?: ?(?<dash>[${DASHES}]) ?| |$)`,
 );
 
-const DIVISION_NAME = '(?:KİTAP|KISIM|BÖLÜM|KESİM|FASIL|BAP|AYIRIM|AYRIM)';
+const DIVISION_NAME = '(?:KİTAP|KIS[Il]M|BÖLÜM|KESİM|FASIL|BAP|AYIRIM|AYRIM)';
 const DIVISION_PATTERN = new RegExp(
-  `^(?:(?:[${UPPER_CASE}]+ )?[${UPPER_CASE}]+NC[İIUÜ] ${DIVISION_NAME}|${DIVISION_NAME} ?[:${DASHES}]? ?[IVX\\d]+)(?= |$|\\[)`,
+  `^(?:(?:[${UPPER_CASE}]+ )?[${UPPER_CASE}]+NC[İIUÜ] ?${DIVISION_NAME}|${DIVISION_NAME} ?[:${DASHES}]? ?[IVX\\d]+)(?= |$|\\[)`,
 );
 
 export interface ArticleHeading {

@@ -232,3 +232,8 @@ describe('properties', () => {
     );
   });
 });
+
+test.each(['İKİNCİBÖLÜM', 'İKİNCİ KISlM'])('mistyped heading %s stays out of the previous article', async (label) => {
+  const [article] = await parseArticles(`Madde 1 – İpler sarılır.\n\n${label}\n\nFenerler\n\nMadde 2 – Fener yakılır.`);
+  expect(article?.paragraphs).toEqual(['İpler sarılır.']);
+});
