@@ -237,3 +237,11 @@ test.each(['İKİNCİBÖLÜM', 'İKİNCİ KISlM'])('mistyped heading %s stays ou
   const [article] = await parseArticles(`Madde 1 – İpler sarılır.\n\n${label}\n\nFenerler\n\nMadde 2 – Fener yakılır.`);
   expect(article?.paragraphs).toEqual(['İpler sarılır.']);
 });
+
+test('a page number in a digital text stays out of the paragraphs', async () => {
+  expect(await parseParagraphs('Madde 1 – İpler sarılır.\n\n6204\n\nFener yakılır.\n\n6205')).not.toContain('6204');
+});
+
+test('a table cell is not taken for a page number', async () => {
+  expect(await parseParagraphs('Madde 1 – İp boyları:\n\nKeten ipler,\n\n1500')).toContain('1500');
+});

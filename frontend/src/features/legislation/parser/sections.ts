@@ -22,6 +22,7 @@ const AMENDING_ACT_PATTERN =
   /^(?:\S{1,4} ){0,2}\S*\d+[/.]\d+.* [Ss]ayılı.*(?:[Mm]adde|[Hh]ük[üm])\S* ?[:.]?(?:\[\d+\])?$/;
 const PUBLICATION_DETAIL_PATTERN = /(?:Tarihi?|Tertibi|Tertip|Sayı|Sayısı|Sayfa|Cilt|Cildi|No|Numarası) ?: ?[\dV]/;
 const PAGE_NUMBER_PATTERN = /^\d{4}(?:-\d+)?$/;
+const SENTENCE_END_PATTERN = /[a-zçğıöşü][.,](?:\(\d\))*$/;
 const SUBHEADING_MARKER_PATTERN = /^[IVX]+ ?[-–]/;
 
 interface ParserState {
@@ -165,6 +166,20 @@ function readBodyParagraph(state: ParserState, paragraph: string): void {
     state.isInQuotation = false;
 }
 
+/** In flow layout a lone number is more often a table cell: a page number follows a sentence and is one of a series. */
+function isPageNumber(
+  { kind, paragraphs }: Section,
+  paragraph: string,
+  layout: Layout,
+  allParagraphs: string[],
+): boolean {
+  if (kind !== 'article' || !PAGE_NUMBER_PATTERN.test(paragraph)) return false;
+  if (layout === 'page') return true;
+  const number = parseInt(paragraph, 10);
+  const followsSentence = SENTENCE_END_PATTERN.test(paragraphs.at(-1) ?? '');
+  return followsSentence && [number - 1, number + 1].some((adjacent) => allParagraphs.includes(String(adjacent)));
+}
+
 /** Groups paragraphs under their headings. `allowsArticles` is false for a ruling, which only quotes articles. */
 export async function groupSections(paragraphs: string[], layout: Layout, allowsArticles: boolean): Promise<Section[]> {
   const current = createSection('text');
@@ -181,7 +196,7 @@ export async function groupSections(paragraphs: string[], layout: Layout, allows
   await forEachInSlices(paragraphs, (paragraph) => {
     if (isRule(paragraph)) {
       state.followsRule = true;
-    } else if (layout === 'page' && state.current.kind === 'article' && PAGE_NUMBER_PATTERN.test(paragraph)) {
+    } else if (isPageNumber(state.current, paragraph, layout, paragraphs)) {
       state.current.footnotes.push(paragraph);
     } else if (state.followsRule && RULED_FOOTNOTE_PATTERN.test(paragraph)) {
       state.current.footnotes.push(paragraph);
