@@ -39,11 +39,12 @@ export async function separateEndnotes(lines: SourceLine[]): Promise<SeparatedLi
     }
   });
 
-  // A second reference to a footnote is a bare number on the line after a sentence.
+  // A second reference to a footnote is a bare number on the line after a sentence or an item.
   await forEachInSlices(bodyLines, (line, index) => {
     if (line.followsBlankLine || !footnotes.has(Number(line.text)) || !/^\d+$/.test(line.text)) return;
     const isParagraphEnd = bodyLines[index + 1]?.followsBlankLine ?? true;
-    if (isParagraphEnd && /(?:[a-zü]\.|\.\))$/.test(bodyLines[index - 1]?.text ?? '')) line.text = `[${line.text}]`;
+    if (isParagraphEnd && /(?:[a-zçğıöşü][.,;]|\.\))$/.test(bodyLines[index - 1]?.text ?? ''))
+      line.text = `[${line.text}]`;
   });
   return { bodyLines, footnotes };
 }

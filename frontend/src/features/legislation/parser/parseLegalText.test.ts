@@ -245,3 +245,11 @@ test('a page number in a digital text stays out of the paragraphs', async () => 
 test('a table cell is not taken for a page number', async () => {
   expect(await parseParagraphs('Madde 1 – İp boyları:\n\nKeten ipler,\n\n1500')).toContain('1500');
 });
+
+test('a repeated footnote mark after an item is not read as a number', async () => {
+  const text = 'Madde 1 – İpler sarılır.\n[1]\n\nMadde 2 – a) Kopan uçurtmayı,\n1\n\n[1]\n\nKurgusal bir dipnot.';
+  expect((await parseArticles(text))[1]).toMatchObject({
+    paragraphs: ['a) Kopan uçurtmayı,[1]'],
+    footnotes: ['[1] Kurgusal bir dipnot.'],
+  });
+});
