@@ -55,3 +55,13 @@ test.each(['999', '"', '%', '1"'])('missing article %s is reported', async (arti
 test.each(['99999', '-1', 'x'])('paragraph %s opens the top', async (paragraph) => {
   expect(await resolveRequest({ paragraph })).toMatchObject({ label: null, missing: null });
 });
+
+test('the last clause of an article that consists of clauses runs to its end', async () => {
+  const source = 'Madde 1 – (Ek: 1/4/2001-9950/1 md.)\n\nA) İpler sarılır.\n\nB) Fener yakılır.\n\nSabah söndürülür.';
+  expect((await resolveRequest({ article: '1', clause: 'B' }, source)).highlightedWords).toEqual(['B)', 'Sabah']);
+});
+
+test('the last item of a list leaves out the paragraph after the list', async () => {
+  const source = 'Madde 1 – Gereçler şunlardır:\n\nA) İp.\n\nB) Fener.\n\nGereçler her yıl sayılır.';
+  expect((await resolveRequest({ article: '1', clause: 'B' }, source)).highlightedWords).toEqual(['B)']);
+});

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '@salname/dataset/sqlite/database';
 import { toTurkishLowerCase, toTurkishUpperCase } from '@salname/dataset/text/turkishCase';
 
-import { matchClauseMarker } from '../parser/patterns';
+import { AMENDMENT_NOTE_START, matchClauseMarker } from '../parser/patterns';
 import { findArticle, readSectionBlocks } from '../store/readText';
 import type { Block, StoredText } from '../store/types';
 
@@ -34,6 +34,8 @@ export interface ReadingTarget {
 
 export const TOP_TARGET: ReadingTarget = { blockIndex: null, highlight: null, missing: null };
 
+const NOTE_ONLY_PATTERN = new RegExp(`^${AMENDMENT_NOTE_START}[^)]*\\)(?:\\[\\d+\\])*$`);
+
 interface Clause {
   blockIndex: number;
   name: string;
@@ -63,8 +65,14 @@ export function findClause(articleBlocks: Block[], clauseName: string): Highligh
 
   const laterClauses = clauses.filter(({ blockIndex }) => blockIndex > clause.blockIndex);
   const nextClause = laterClauses.find((candidate) => getDepth(candidate) <= getDepth(clause));
-  // Unmarked paragraphs after the last clause can belong to the article as a whole, so they are left out.
-  const endIndex = nextClause?.blockIndex ?? (laterClauses.at(-1) ?? clause).blockIndex + 1;
+  const paragraphs = articleBlocks.filter(({ kind }) => kind === 'paragraph');
+  const hasLeadIn = paragraphs.some(
+    ({ index, text }) => index < (clauses[0] as Clause).blockIndex && !NOTE_ONLY_PATTERN.test(text),
+  );
+  // Unmarked paragraphs after a list can belong to the text that introduces it, so they are left out.
+  const isListItem = hasLeadIn || getDepth(clause) > 0;
+  const lastIndex = isListItem ? (laterClauses.at(-1) ?? clause).blockIndex : (paragraphs.at(-1) as Block).index;
+  const endIndex = nextClause?.blockIndex ?? lastIndex + 1;
   return { startIndex: clause.blockIndex, endIndex, clause: clause.name };
 }
 
