@@ -4,8 +4,8 @@ import { createTemporaryDirectory } from '../../../../../dev/testing/temporaryDi
 import { storeText } from '../store/downloadTexts';
 import { readBlocks, readStoredText } from '../store/readText';
 import { createTextDatabase } from '../store/textDatabase';
-import type { StoredText } from '../store/types';
-import { type ReadingRequest, resolveReadingTarget } from './readingTarget';
+import type { Block, StoredText } from '../store/types';
+import { findClause, type ReadingRequest, resolveReadingTarget } from './readingTarget';
 
 async function resolveRequest(request: ReadingRequest, source = FICTIONAL_LAW_TEXT) {
   const database = createTextDatabase(createDatabaseFiles(createTemporaryDirectory()));
@@ -64,4 +64,10 @@ test('the last clause of an article that consists of clauses runs to its end', a
 test('the last item of a list leaves out the paragraph after the list', async () => {
   const source = 'Madde 1 – Gereçler şunlardır:\n\nA) İp.\n\nB) Fener.\n\nGereçler her yıl sayılır.';
   expect((await resolveRequest({ article: '1', clause: 'B' }, source)).highlightedWords).toEqual(['B)']);
+});
+
+test('an item is named with the clause that encloses it', () => {
+  const texts = ['(1) İpler sarılır.', '(2) Gereçler:', 'a) Fener,', 'b) Makara.', '(3) Renkler:', 'b) Mavi.'];
+  const blocks = texts.map((text, index) => ({ index, kind: 'paragraph', text }) as Block);
+  expect(findClause(blocks, 'B')).toEqual({ startIndex: 3, endIndex: 4, clause: '2-b' });
 });

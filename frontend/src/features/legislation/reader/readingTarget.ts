@@ -21,7 +21,7 @@ export interface Highlight {
   startIndex: number;
   /** Exclusive. */
   endIndex: number;
-  /** The clause's marker as printed, without punctuation. */
+  /** The markers of the clause and of those that enclose it, as cited: `C`, `1-a`. */
   clause: string | null;
 }
 
@@ -73,7 +73,10 @@ export function findClause(articleBlocks: Block[], clauseName: string): Highligh
   const isListItem = hasLeadIn || getDepth(clause) > 0;
   const lastIndex = isListItem ? (laterClauses.at(-1) ?? clause).blockIndex : (paragraphs.at(-1) as Block).index;
   const endIndex = nextClause?.blockIndex ?? lastIndex + 1;
-  return { startIndex: clause.blockIndex, endIndex, clause: clause.name };
+  const path = clauses
+    .filter(({ blockIndex }) => blockIndex <= clause.blockIndex)
+    .reduce<Clause[]>((outer, inner) => [...outer.filter((other) => getDepth(other) < getDepth(inner)), inner], []);
+  return { startIndex: clause.blockIndex, endIndex, clause: path.map(({ name }) => name).join('-') };
 }
 
 function resolveParagraph(text: StoredText, paragraph: string): ReadingTarget {
