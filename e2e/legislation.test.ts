@@ -1,5 +1,8 @@
 import type { Page } from 'playwright-core';
 
+import { listDocuments, PAGE_SIZE } from '@/features/legislation/library/libraryQueries';
+
+import { openBundledDatabase } from '../dev/testing/databases';
 import { createFictionalLaw, FICTIONAL_LAW_TEXT } from '../dev/testing/fictionalLaw';
 import { type Preview, setOnline, startPreview } from './lib/preview';
 import { createTextBackend } from './lib/textBackend';
@@ -83,4 +86,15 @@ test('a search match opens its paragraph', async () => {
   const page = await openPage('/search?q=kayıp eşya çadırı');
   await page.getByRole('link', { name: /Madde 11/ }).click();
   await page.getByRole('heading', { name: '9901 · Madde 11' }).waitFor();
+});
+
+test('scrolling the library loads documents beyond its first page', async () => {
+  const documents = await listDocuments(openBundledDatabase(), { section: 'legislation', kind: null, query: null }, 2);
+  const page = await preview.openPage('/legislation');
+  await page.mouse.move(200, 600);
+  async function scrollDown() {
+    await page.mouse.wheel(0, 500);
+    return page.locator(`a[href="/documents/${documents[PAGE_SIZE + 5]?.id}"]`).count();
+  }
+  await expect.poll(scrollDown, { ...POLL_OPTIONS, timeout: 30_000, interval: 200 }).toBe(1);
 });

@@ -1,5 +1,5 @@
 import { readRecords } from '@salname/dataset/sqlite/rowReader';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openBundledDatabase } from '../../../../dev/testing/databases';
 import { renderApp } from '../../../../dev/testing/renderApp';
@@ -16,7 +16,9 @@ async function getListedDocuments() {
 
 test('acceptance check 9: the regulation filter lists only regulations, newest first', async () => {
   await renderApp('/legislation', { language: 'en' });
+  await screen.findByText('İl İdaresi Kanunu');
   await fireEvent.press(await screen.findByRole('radio', { name: 'Regulation 71' }));
+  await waitFor(() => expect(screen.queryByText('İl İdaresi Kanunu')).toBeNull());
 
   const regulationDates = (await documents)
     .filter(({ section, docType }) => section === 'legislation' && docType === 'regulation')

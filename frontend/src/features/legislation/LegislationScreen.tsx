@@ -1,4 +1,5 @@
 import { DOCUMENT_SECTIONS } from '@salname/dataset/records/documents';
+import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,25 +15,28 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { spacing } from '@/lib/theme';
 
 import { DocumentList } from './library/DocumentList';
-import { useLibraryFilters } from './library/libraryFilters';
-import { countKinds, type DocumentSummary, readSectionDocuments } from './library/libraryRows';
+import { setLibraryFilters, useLibraryFilters } from './library/libraryFilters';
+import { countKinds, listDocuments } from './library/libraryQueries';
 
-const setFilters = useLibraryFilters.setState;
-
-function KindFilter({ documents }: { documents: DocumentSummary[] }): ReactNode {
+function KindFilter(): ReactNode {
   const { t } = useTranslation('legislation');
   const { formatNumber } = useFormatter();
   const { section, kind: selectedKind } = useLibraryFilters();
+  const { data: counts } = useDatasetQuery(['documentKinds', section], (dataset) => countKinds(dataset, section), {
+    placeholderData: keepPreviousData,
+  });
+  if (!counts) return null;
+  const total = { kind: null, count: counts.reduce((sum, { count }) => sum + count, 0) };
   return (
     <View style={styles.chips}>
       <ChipRow key={section}>
-        {[[null, documents.length] as const, ...countKinds(documents, section)].map(([kind, count]) => (
+        {[total, ...counts].map(({ kind, count }) => (
           <Chip
             key={kind ?? 'all'}
             accent="legislation"
             label={`${kind ? t(`kinds.${kind}`) : t('all', { ns: 'common' })} ${formatNumber(count)}`}
             isSelected={kind === selectedKind}
-            onPress={() => setFilters({ kind })}
+            onPress={() => setLibraryFilters({ kind })}
           />
         ))}
       </ChipRow>
@@ -42,9 +46,12 @@ function KindFilter({ documents }: { documents: DocumentSummary[] }): ReactNode 
 
 export function LegislationScreen(): ReactNode {
   const { t } = useTranslation('legislation');
-  const { section, query } = useLibraryFilters();
-  const documentsQuery = useDatasetQuery(['sectionDocuments', section], (dataset) =>
-    readSectionDocuments(dataset, section),
+  const { pageCount, ...filters } = useLibraryFilters();
+  const { section, query } = filters;
+  const listQuery = useDatasetQuery(
+    ['libraryDocuments', filters, pageCount],
+    async (dataset) => ({ filters, documents: await listDocuments(dataset, filters, pageCount) }),
+    { placeholderData: keepPreviousData, gcTime: 0 },
   );
   const isFiltering = query !== null;
   return (
@@ -54,7 +61,7 @@ export function LegislationScreen(): ReactNode {
         <IconButton
           icon={isFiltering ? 'close' : 'search'}
           label={t(isFiltering ? 'library.closeFilter' : 'library.filter')}
-          onPress={() => setFilters({ query: isFiltering ? null : '' })}
+          onPress={() => setLibraryFilters({ query: isFiltering ? null : '' })}
         />
       }
     >
@@ -65,23 +72,19 @@ export function LegislationScreen(): ReactNode {
             accent="legislation"
             placeholder={t('library.filter')}
             value={query}
-            onChangeText={(text) => setFilters({ query: text })}
+            onChangeText={(text) => setLibraryFilters({ query: text })}
           />
         )}
         <SegmentedControl
           label={t('library.section')}
           options={DOCUMENT_SECTIONS.map((value) => ({ value, label: t(`sections.${value}`) }))}
           value={section}
-          onChange={(value) => setFilters({ section: value, kind: null })}
+          onChange={(value) => setLibraryFilters({ section: value, kind: null })}
         />
       </View>
-      <QueryView query={documentsQuery} layout="list">
-        {(documents) => (
-          <>
-            <KindFilter documents={documents} />
-            <DocumentList documents={documents} />
-          </>
-        )}
+      <KindFilter />
+      <QueryView query={listQuery} layout="list">
+        {(list) => <DocumentList {...list} />}
       </QueryView>
     </Screen>
   );

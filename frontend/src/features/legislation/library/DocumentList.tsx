@@ -1,4 +1,3 @@
-import { normalizeSearchText } from '@salname/dataset/text/normalize';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,35 +7,32 @@ import { NoMatchesState } from '@/components/NoMatchesState';
 import { useContentPadding } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { useFormatter } from '@/hooks/useFormatter';
-import { filterByText } from '@/lib/textFilter';
 
-import { getDocumentKind } from '../documentLabels';
 import { useStoredTexts } from '../textQueries';
 import { CoreLaws } from './CoreLaws';
 import { DocumentRow } from './DocumentRow';
-import { useLibraryFilters } from './libraryFilters';
-import { createLibraryRows, type DocumentSummary, type LibraryRow } from './libraryRows';
+import { setLibraryFilters, useLibraryFilters } from './libraryFilters';
+import { type DocumentSummary, type LibraryFilters, PAGE_SIZE } from './libraryQueries';
+import { createLibraryRows, type LibraryRow } from './libraryRows';
 
-const filterTexts = new WeakMap<DocumentSummary, string>();
-
-/** Normalizes each title once, and only when the filter field is used. */
-function getFilterText(document: DocumentSummary): string {
-  const text = filterTexts.get(document) ?? normalizeSearchText(`${document.number ?? ''} ${document.title}`);
-  filterTexts.set(document, text);
-  return text;
+interface DocumentListProps {
+  /** The filters that `documents` were read with, which lag behind the store while the next query runs. */
+  filters: LibraryFilters;
+  documents: DocumentSummary[];
 }
 
-export function DocumentList({ documents }: { documents: DocumentSummary[] }): ReactNode {
+export function DocumentList({ filters: { section, kind, query }, documents }: DocumentListProps): ReactNode {
   const { t } = useTranslation('legislation');
   const { formatDate } = useFormatter();
   const contentPadding = useContentPadding();
-  const { section, kind, query } = useLibraryFilters();
   const { data: storedTexts } = useStoredTexts();
   const storedIds = useMemo(() => new Set(storedTexts?.map(({ documentId }) => documentId)), [storedTexts]);
-  const rows = useMemo(() => {
-    const documentsOfKind = kind ? documents.filter((document) => getDocumentKind(document) === kind) : documents;
-    return createLibraryRows(filterByText(documentsOfKind, query ?? '', getFilterText), section === 'gazette');
-  }, [documents, kind, query, section]);
+  const rows = useMemo(() => createLibraryRows(documents, section === 'gazette'), [documents, section]);
+
+  function loadNextPage(): void {
+    const { pageCount } = useLibraryFilters.getState();
+    if (documents.length === pageCount * PAGE_SIZE) useLibraryFilters.setState({ pageCount: pageCount + 1 });
+  }
 
   function renderRow({ item: row }: { item: LibraryRow }): ReactElement {
     if (row.type === 'day') {
@@ -55,8 +51,7 @@ export function DocumentList({ documents }: { documents: DocumentSummary[] }): R
     );
   }
 
-  if (rows.length === 0)
-    return <NoMatchesState onReset={() => useLibraryFilters.setState({ kind: null, query: null })} />;
+  if (rows.length === 0) return <NoMatchesState onReset={() => setLibraryFilters({ kind: null, query: null })} />;
   return (
     <FlashList
       key={`${section} ${kind} ${query}`}
@@ -72,6 +67,8 @@ export function DocumentList({ documents }: { documents: DocumentSummary[] }): R
           </>
         ) : null
       }
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={2}
       contentContainerStyle={contentPadding}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -9,7 +9,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { spacing, useTheme } from '@/lib/theme';
 
 import { type DocumentKind, formatDocumentKind, formatDocumentNumber, getDocumentKind } from '../documentLabels';
-import type { DocumentSummary } from './libraryRows';
+import type { DocumentSummary } from './libraryQueries';
 
 const KIND_ICONS: Partial<Record<DocumentKind, IconName>> = {
   law: 'book',
