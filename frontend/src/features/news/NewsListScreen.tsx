@@ -16,8 +16,8 @@ import { filterByText } from '@/lib/textFilter';
 import { spacing } from '@/lib/theme';
 
 import { NewsCard } from './NewsCard';
-import { resetNewsFilters, useNewsFilters } from './newsFilters';
-import { type FilterableNewsItem, listNews } from './newsQueries';
+import { getFilterText, resetNewsFilters, useNewsFilters } from './newsFilters';
+import { listNews } from './newsQueries';
 
 const KINDS = [null, 'news', 'article'] as const;
 const CAROUSEL_ARTICLE_COUNT = 6;
@@ -55,7 +55,7 @@ export function NewsListScreen(): ReactNode {
   );
 }
 
-function NewsList({ items }: { items: FilterableNewsItem[] }): ReactNode {
+function NewsList({ items }: { items: NewsItem[] }): ReactNode {
   const { t } = useTranslation('news');
   const { query, kind } = useNewsFilters();
   const contentPadding = useContentPadding();
@@ -73,7 +73,7 @@ function NewsList({ items }: { items: FilterableNewsItem[] }): ReactNode {
     );
   }
   const itemsOfKind = items.filter((item) => kind === null || item.kind === kind);
-  const matches = filterByText(itemsOfKind, query, ({ filterText }) => filterText);
+  const matches = filterByText(itemsOfKind, query, getFilterText);
   if (matches.length === 0) return <NoMatchesState onReset={resetNewsFilters} />;
 
   const articles = matches.filter((item) => item.kind === 'article');

@@ -2,16 +2,10 @@ import type { LegalDocument } from '@salname/dataset/records/documents';
 import type { NewsItem } from '@salname/dataset/records/news';
 import type { SqlExecutor } from '@salname/dataset/sqlite/database';
 import { readRecord, readRecords } from '@salname/dataset/sqlite/rowReader';
-import { normalizeSearchText } from '@salname/dataset/text/normalize';
 
 import { listUnitsByIds, type Unit } from '@/database/units';
 
 const NEWEST_FIRST = 'ORDER BY publishedAt DESC, id';
-
-export interface FilterableNewsItem extends NewsItem {
-  /** The normalized text in both languages. */
-  filterText: string;
-}
 
 export interface NewsDetail {
   item: NewsItem;
@@ -19,12 +13,8 @@ export interface NewsDetail {
   documents: LegalDocument[];
 }
 
-export async function listNews(database: SqlExecutor): Promise<FilterableNewsItem[]> {
-  const items = await readRecords(database, 'news', NEWEST_FIRST);
-  return items.map((item) => {
-    const texts = [item.title, item.summary, item.body, item.titleEn, item.summaryEn, item.bodyEn];
-    return { ...item, filterText: normalizeSearchText(texts.join(' ')) };
-  });
+export function listNews(database: SqlExecutor): Promise<NewsItem[]> {
+  return readRecords(database, 'news', NEWEST_FIRST);
 }
 
 export function listNewsOfUnit(database: SqlExecutor, unitId: string): Promise<NewsItem[]> {
