@@ -74,3 +74,8 @@ test('an English citation keeps the Turkish title', () => {
     'Uçurtma Şenlikleri Kanunu, No. 9901, Madde 11 (Official Gazette of 1 April 1999, issue 99001).',
   );
 });
+
+test('a document in a supplementary issue is cited with that issue', () => {
+  const context = createContext({ sourceUrl: 'https://example.org/1999/04/19990401M2-3.htm' });
+  expect(formatCitation(context)).toContain('(Resmî Gazete: 1 Nisan 1999, sayı 99001, 2. Mükerrer)');
+});

@@ -23,6 +23,12 @@ function formatProvision({ label, origin }: SectionSummary, clause: string | nul
   return origin ? `${origin}, ${provision}` : provision;
 }
 
+/** A supplementary issue repeats the day's number. Only the official URL, as in `20261231M5-16.pdf`, tells it apart. */
+function formatIssueNumber({ gazetteNumber, sourceUrl, pdfUrl }: LegalDocument): string | null {
+  const supplementNumber = /\/\d{8}M(\d+)[-.]/.exec(`${sourceUrl} ${pdfUrl}`)?.[1];
+  return gazetteNumber && supplementNumber ? `${gazetteNumber}, ${supplementNumber}. Mükerrer` : gazetteNumber;
+}
+
 export function formatCitation(
   context: CitationContext,
   section?: SectionSummary,
@@ -31,9 +37,9 @@ export function formatCitation(
   const { document, t, formatDate } = context;
   const subject = [formatDocumentName(context), section && formatProvision(section, clause)].filter(Boolean).join(', ');
   const date = document.date && formatDate(document.date, 'long');
+  const number = formatIssueNumber(document);
   // Without a gazette number, `date` can be the adoption date.
-  const publication =
-    date && document.gazetteNumber ? t('citation.gazette', { date, number: document.gazetteNumber }) : date;
+  const publication = date && number ? t('citation.gazette', { date, number }) : date;
   return publication ? `${subject} (${publication}).` : `${subject}.`;
 }
 
