@@ -85,7 +85,7 @@ test('a linked clause is copied with its citation', async () => {
 test('a search match opens its paragraph', async () => {
   const page = await openPage('/search?q=kayıp eşya çadırı');
   await page.getByRole('link', { name: /Madde 11/ }).click();
-  await page.getByRole('heading', { name: '9901 · Madde 11' }).waitFor();
+  await page.getByRole('heading', { name: 'Madde 11 · 9901' }).waitFor();
 });
 
 test('scrolling the library loads documents beyond its first page', async () => {

@@ -78,7 +78,7 @@ export function Reader({ document, text, request, target }: ReaderProps): ReactN
 
   return (
     <Screen
-      title={[formatShortName(document, t), articleLabel].filter(Boolean).join(' · ')}
+      title={[articleLabel, formatShortName(document, t)].filter(Boolean).join(' · ')}
       actions={
         <>
           <IconButton
