@@ -15,9 +15,10 @@ import {
   downloadTexts,
   listPendingDocuments,
   removeOrphanedTexts,
+  storeText,
   type TextServices,
 } from './downloadTexts';
-import { readBlocks, readStoredText, readStoredTexts } from './readText';
+import { readBlocks, readOutline, readStoredText, readStoredTexts } from './readText';
 import { findInText, searchTexts } from './searchTexts';
 import { createTextDatabase, TEXT_FILE_NAME } from './textDatabase';
 import type { StoredText } from './types';
@@ -191,4 +192,10 @@ test.each([
   expect(await readStoredTexts(reopenedDatabase)).toEqual([]);
   await downloadText({ ...services, textDatabase: reopenedDatabase }, law);
   expect(await readStoredTexts(reopenedDatabase)).toHaveLength(1);
+});
+
+test('the contents list a title without its closing colon', async () => {
+  await storeText(textDatabase, law, Buffer.from('Amaç:\n\nMadde 1 – İpler sarılır.'));
+  const text = (await readStoredText(textDatabase, law.id)) as StoredText;
+  expect(await readOutline(textDatabase, text)).toMatchObject([{ title: 'Amaç' }]);
 });

@@ -34,7 +34,7 @@ async function createRows(sections: Section[]): Promise<{ sectionRows: SectionRo
     for (const paragraph of paragraphs) addBlock('paragraph', paragraph);
     for (const footnote of footnotes) addBlock('footnote', footnote);
     const label = heading.label && removeFootnoteMarks(heading.label);
-    const title = heading.title && removeFootnoteMarks(heading.title);
+    const title = heading.title && removeFootnoteMarks(heading.title).replace(/ ?:$/, '');
     sectionRows.push({ ...heading, label, title, index: sectionIndex, blockCount: blockRows.length - sectionIndex });
   });
   await forEachInSlices(blockRows, (row) => {
