@@ -25,6 +25,7 @@ const HYPHEN_END_PATTERN = new RegExp(`[${LOWER_CASE}]-$`);
 const DASH_START_PATTERN = new RegExp(`^[${DASHES}]`);
 const ARTICLE_PREFIX_END_PATTERN = /(?:^| )(?:Ek|EK|Ge[çc]ici|GEÇİCİ|Muvakkat|Mükerrer|MÜKERRER)$/;
 const APPENDIX_HEADING_END_PATTERN = /(?:LİSTE|TABLO|CETVEL|ÇİZELGE|TARİFE|HÜKÜMLER|MADDE|MADDELER)(?:Sİ|SU)?:?$/;
+const PUBLICATION_LABEL_PATTERN = /^(?:Kabul Tarihi|Sayı|Sayfa) ?:$/;
 const RULE_PATTERN = /^[_–—|-][ _–—|-]{3,}$/;
 
 interface Boundary {
@@ -47,6 +48,7 @@ function isStandaloneLine(text: string): boolean {
 function completesParagraph({ tail, line: { text } }: Boundary): boolean {
   if (/^(?:\[\d+\] ?)+$|^[.,;:)](?!\.)|^SAYILI/.test(text)) return true;
   if (/^(?:\S+ ){0,2}(?:Madde|MADDE)$/.test(tail) && /^(?:Ek|EK|Ge|GE|M)/.test(tail)) return /^\d/.test(text);
+  if (PUBLICATION_LABEL_PATTERN.test(tail) && /^\d/.test(text)) return true;
   if (DASH_START_PATTERN.test(text) && matchArticleHeading(tail)?.label === tail) return true;
   if (/^(?:Madde|MADDE|Ek|EK|Geçici|GEÇİCİ)\b/.test(text) || matchDivisionLabel(text)) return false;
   if (tail.includes('SAYILI') && isUpperCase(`${tail} ${text}`)) return !APPENDIX_HEADING_END_PATTERN.test(tail);

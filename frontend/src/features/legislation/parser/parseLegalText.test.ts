@@ -253,3 +253,7 @@ test('a repeated footnote mark after an item is not read as a number', async () 
     footnotes: ['[1] Kurgusal bir dipnot.'],
   });
 });
+
+test('a publication detail stays on the line of its label', async () => {
+  expect(await parseParagraphs('Sayı :\n\n99001\n\nSayfa :\n\n3')).toEqual(['Sayı : 99001', 'Sayfa : 3']);
+});
