@@ -21,7 +21,7 @@ const AVAILABLE = { status: 'available', isOutdated: false };
 
 const sendPdf: RequestListener = (_request, response) => response.end(PDF);
 
-async function serve(handleRequest: RequestListener, mirroredPdf?: Buffer): Promise<PdfLocation> {
+async function serveLocation(handleRequest: RequestListener, mirroredPdf?: Buffer): Promise<PdfLocation> {
   const server = await startLoopbackServer(handleRequest);
   onTestFinished(server.close);
   return { url: server.url, sha256: mirroredPdf ? computeSha256(mirroredPdf) : null, byteCount: null };
@@ -31,7 +31,7 @@ async function serve(handleRequest: RequestListener, mirroredPdf?: Buffer): Prom
 async function serveStalledPdf() {
   let location!: Promise<PdfLocation>;
   const openResponse = new Promise<ServerResponse>((resolve) => {
-    location = serve((_request, response) => {
+    location = serveLocation((_request, response) => {
       response.writeHead(200, { 'content-length': PDF.length }).write(PDF.subarray(0, 100));
       resolve(response);
     });
@@ -60,7 +60,7 @@ function launchApp({
 describe('opening a PDF', () => {
   it('serves an opened PDF offline', async () => {
     const { openPdf } = launchApp();
-    const location = await serve(sendPdf);
+    const location = await serveLocation(sendPdf);
     await openPdf('law', [location]);
 
     expect(await openPdf('law', [location], { isOnline: false })).toMatchObject(AVAILABLE);
@@ -69,13 +69,15 @@ describe('opening a PDF', () => {
   it('reports a PDF that was never opened as unavailable offline', async () => {
     const { openPdf } = launchApp();
 
-    expect(await openPdf('law', [await serve(sendPdf)], { isOnline: false })).toMatchObject({ reason: 'offline' });
+    expect(await openPdf('law', [await serveLocation(sendPdf)], { isOnline: false })).toMatchObject({
+      reason: 'offline',
+    });
   });
 
   it('does not request a cached PDF again', async () => {
     const { openPdf } = launchApp();
     const handleRequest = vi.fn(sendPdf);
-    const location = await serve(handleRequest, PDF);
+    const location = await serveLocation(handleRequest, PDF);
     await openPdf('law', [location]);
     await openPdf('law', [location]);
 
@@ -85,7 +87,7 @@ describe('opening a PDF', () => {
   it('reports progress up to the size of the file', async () => {
     const { openPdf } = launchApp();
     const onProgress = vi.fn();
-    await openPdf('law', [await serve(sendPdf)], { onProgress });
+    await openPdf('law', [await serveLocation(sendPdf)], { onProgress });
 
     expect(onProgress).toHaveBeenLastCalledWith({ receivedByteCount: PDF.length, totalByteCount: PDF.length });
   });
@@ -93,37 +95,37 @@ describe('opening a PDF', () => {
   it('leaves the official site alone when the mirror works', async () => {
     const { openPdf } = launchApp();
     const handleOfficialRequest = vi.fn(sendPdf);
-    await openPdf('law', [await serve(sendPdf, PDF), await serve(handleOfficialRequest)]);
+    await openPdf('law', [await serveLocation(sendPdf, PDF), await serveLocation(handleOfficialRequest)]);
 
     expect(handleOfficialRequest).not.toHaveBeenCalled();
   });
 
   it('uses the official site when the mirror fails', async () => {
     const { openPdf } = launchApp();
-    const mirror = await serve((_request, response) => response.writeHead(503).end(), PDF);
+    const mirror = await serveLocation((_request, response) => response.writeHead(503).end(), PDF);
 
-    expect(await openPdf('law', [mirror, await serve(sendPdf)])).toMatchObject(AVAILABLE);
+    expect(await openPdf('law', [mirror, await serveLocation(sendPdf)])).toMatchObject(AVAILABLE);
   });
 
   it('replaces a cached copy when the mirror has a new version', async () => {
     const { openPdf, contents } = launchApp();
-    await openPdf('law', [await serve(sendPdf, PDF)]);
-    await openPdf('law', [await serve((_request, response) => response.end(REVISED_PDF), REVISED_PDF)]);
+    await openPdf('law', [await serveLocation(sendPdf, PDF)]);
+    await openPdf('law', [await serveLocation((_request, response) => response.end(REVISED_PDF), REVISED_PDF)]);
 
     expect(computeSha256(contents.get('law.pdf')!)).toBe(computeSha256(REVISED_PDF));
   });
 
   it('serves the old copy as outdated when the new version cannot be downloaded', async () => {
     const { openPdf } = launchApp();
-    await openPdf('law', [await serve(sendPdf, PDF)]);
-    const mirror = await serve((_request, response) => response.writeHead(503).end(), REVISED_PDF);
+    await openPdf('law', [await serveLocation(sendPdf, PDF)]);
+    const mirror = await serveLocation((_request, response) => response.writeHead(503).end(), REVISED_PDF);
 
     expect(await openPdf('law', [mirror])).toEqual({ status: 'available', fileName: 'law.pdf', isOutdated: true });
   });
 
   it('opens a cached PDF after the container has moved', async () => {
     const firstLaunch = launchApp();
-    const location = await serve(sendPdf);
+    const location = await serveLocation(sendPdf);
     await firstLaunch.openPdf('law', [location]);
     const directory = createTemporaryDirectory();
     cpSync(firstLaunch.directory, directory, { recursive: true });
@@ -146,14 +148,16 @@ describe('files that are never treated as cached', () => {
   ])('keeps nothing of %s', async (_name, handleRequest, reason) => {
     const { openPdf, contents } = launchApp();
 
-    expect(await openPdf('law', [await serve(handleRequest)])).toEqual({ status: 'unavailable', reason });
+    expect(await openPdf('law', [await serveLocation(handleRequest)])).toEqual({ status: 'unavailable', reason });
     expect(contents.size).toBe(0);
   });
 
   it('rejects a mirror response with another digest', async () => {
     const { openPdf } = launchApp();
 
-    expect(await openPdf('law', [await serve(sendPdf, REVISED_PDF)])).toMatchObject({ reason: 'invalidResponse' });
+    expect(await openPdf('law', [await serveLocation(sendPdf, REVISED_PDF)])).toMatchObject({
+      reason: 'invalidResponse',
+    });
   });
 
   it('times out when the body stalls', async () => {
@@ -167,7 +171,7 @@ describe('files that are never treated as cached', () => {
     const { openPdf, contents } = launchApp();
     const { location, openResponse } = await serveStalledPdf();
     const controller = new AbortController();
-    const resolution = openPdf('law', [location, await serve(sendPdf)], { signal: controller.signal });
+    const resolution = openPdf('law', [location, await serveLocation(sendPdf)], { signal: controller.signal });
     await openResponse;
     controller.abort();
 
@@ -180,7 +184,7 @@ describe('files that are never treated as cached', () => {
     ['truncated', (contents) => contents.set('law.pdf', new Uint8Array(10))],
   ])('forgets a file that the OS %s', async (_name, damageFile) => {
     const { openPdf, contents } = launchApp();
-    const location = await serve(sendPdf);
+    const location = await serveLocation(sendPdf);
     await openPdf('law', [location]);
     damageFile(contents);
 
@@ -198,7 +202,7 @@ describe('files that are never treated as cached', () => {
 describe('the size limit', () => {
   it('evicts the least recently used PDF', async () => {
     const { openPdf, contents } = launchApp();
-    const location = await serve(sendPdf);
+    const location = await serveLocation(sendPdf);
     for (const cacheKey of ['first', 'second', 'first', 'third']) await openPdf(cacheKey, [location]);
 
     expect([...contents.keys()]).toEqual(['first.pdf', 'third.pdf']);
@@ -207,7 +211,7 @@ describe('the size limit', () => {
   it('refuses a mirror whose published size is over the limit without a request', async () => {
     const { openPdf } = launchApp();
     const handleRequest = vi.fn(sendPdf);
-    const mirror = { ...(await serve(handleRequest, PDF)), byteCount: MAX_BYTE_COUNT + 1 };
+    const mirror = { ...(await serveLocation(handleRequest, PDF)), byteCount: MAX_BYTE_COUNT + 1 };
 
     expect(await openPdf('issue', [mirror])).toMatchObject({ reason: 'tooLarge' });
     expect(handleRequest).not.toHaveBeenCalled();
@@ -218,9 +222,9 @@ describe('the size limit', () => {
     ['unannounced length', (_request, response) => response.write(Buffer.alloc(MAX_BYTE_COUNT + 1))],
   ])('stops a download whose %s is over the limit, and evicts nothing', async (_name, handleRequest) => {
     const { openPdf, contents } = launchApp();
-    await openPdf('law', [await serve(sendPdf)]);
+    await openPdf('law', [await serveLocation(sendPdf)]);
 
-    expect(await openPdf('issue', [await serve(handleRequest)])).toMatchObject({ reason: 'tooLarge' });
+    expect(await openPdf('issue', [await serveLocation(handleRequest)])).toMatchObject({ reason: 'tooLarge' });
     expect([...contents.keys()]).toEqual(['law.pdf']);
   });
 });
@@ -228,7 +232,7 @@ describe('the size limit', () => {
 describe('clearing the cache', () => {
   it('deletes every cached PDF', async () => {
     const { cache, openPdf, contents } = launchApp();
-    await openPdf('law', [await serve(sendPdf)]);
+    await openPdf('law', [await serveLocation(sendPdf)]);
     await cache.clearPdfs();
 
     expect(contents.size).toBe(0);
@@ -249,7 +253,7 @@ describe('clearing the cache', () => {
 });
 
 it('downloads a PDF again after the cache database became corrupt', async () => {
-  const location = await serve(sendPdf);
+  const location = await serveLocation(sendPdf);
   const { contents, directory, openPdf } = launchApp();
   await openPdf('law', [location]);
   writeFileSync(path.join(directory, 'pdfCache.db'), 'not a database'.repeat(1000));

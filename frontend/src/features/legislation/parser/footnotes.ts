@@ -10,7 +10,7 @@ const MAX_NUMBER_GAP = 12;
 const PAGE_FOOTNOTE_START_PATTERN = new RegExp(`^(\\d{1,3}) (?=[${UPPER_CASE}“]|\\d+[/.]\\d+[/.]\\d{4})`);
 const SOURCE_CITATION_PATTERN = /^\d+ (?:\d+[/.]\d+[/.]\d{4} tarih|Anayasa Mahkemesi|Bu )/;
 const PAGE_FOOTNOTE_END_PATTERN = /(?:(?:[td][ıiuü]r|bakınız|girer)\.[”)]?|m[ıi]şt[ıi]r)$/;
-const PAGE_FOOTNOTE_SEQUEL_PATTERN = /^(?:Bu [Kk]arar|Daha sonra|Söz konusu|Anılan|Ancak, (?:bu|söz|anılan))/;
+const PAGE_FOOTNOTE_CONTINUATION_PATTERN = /^(?:Bu [Kk]arar|Daha sonra|Söz konusu|Anılan|Ancak, (?:bu|söz|anılan))/;
 
 export interface SeparatedLines {
   bodyLines: SourceLine[];
@@ -49,16 +49,16 @@ export async function separateEndnotes(lines: SourceLine[]): Promise<SeparatedLi
   return { bodyLines, footnotes };
 }
 
-/** Rewrites the superscript that extraction glued to a word, as in `kurulur.12`, to `kurulur.[12]`. */
+/** Rewrites the superscript that extraction attached to a word, as in `kurulur.12`, to `kurulur.[12]`. */
 function bracketPageMark(bodyLines: SourceLine[], number: number): boolean {
   const wordEnd = `[${LOWER_CASE}${UPPER_CASE})”…][.,;:]?`;
-  const gluedPattern = new RegExp(`(${wordEnd}|\\] ?)${number}(?= |$|${number + 1})`);
+  const attachedPattern = new RegExp(`(${wordEnd}|\\] ?)${number}(?= |$|${number + 1})`);
   // After a space, only at the end of a sentence or a title: a wrapped `Kanunun 45` continues with `inci maddesi`.
   const spacedPattern = new RegExp(
     `([${LOWER_CASE}]\\.|^[^,]* — [^,]*[${LOWER_CASE}]) ${number}(?=$| ?${number + 1}$)`,
   );
   const pageLines = bodyLines.slice(-PAGE_LINE_COUNT).reverse();
-  for (const pattern of [gluedPattern, spacedPattern]) {
+  for (const pattern of [attachedPattern, spacedPattern]) {
     const line = pageLines.find(({ text }) => pattern.test(text));
     if (!line) continue;
     line.text = line.text.replace(pattern, `$1[${number}]`);
@@ -88,7 +88,9 @@ export async function separatePageFootnotes(lines: SourceLine[]): Promise<Separa
 
   function continuesFootnote({ text, followsBlankLine }: SourceLine): boolean {
     if (followsBlankLine || matchArticleHeading(text)?.dash || /^\S{1,2}\) [A-ZÇİÖŞÜ(]/.test(text)) return false;
-    return !PAGE_FOOTNOTE_END_PATTERN.test(footnotes.get(lastNumber) ?? '') || PAGE_FOOTNOTE_SEQUEL_PATTERN.test(text);
+    return (
+      !PAGE_FOOTNOTE_END_PATTERN.test(footnotes.get(lastNumber) ?? '') || PAGE_FOOTNOTE_CONTINUATION_PATTERN.test(text)
+    );
   }
 
   await forEachInSlices(lines, (line) => {

@@ -32,7 +32,7 @@ export interface ReadingTarget {
   missing: 'article' | 'clause' | null;
 }
 
-export const TOP_TARGET: ReadingTarget = { blockIndex: null, highlight: null, missing: null };
+const TOP_TARGET: ReadingTarget = { blockIndex: null, highlight: null, missing: null };
 
 const NOTE_ONLY_PATTERN = new RegExp(`^${AMENDMENT_NOTE_START}[^)]*\\)(?:\\[\\d+\\])*$`);
 

@@ -11,7 +11,7 @@ const MIN_PREFIX_LENGTH = 3;
 const MAX_MATCH_COUNT = 20;
 /** Several blocks of one article can match; only the best of them is kept. */
 const CANDIDATE_COUNT = 60;
-const APPARATUS_WEIGHT = 0.1;
+const SUPPLEMENT_WEIGHT = 0.1;
 const STOP_WORDS = new Set(['ve', 'veya', 'ile', 'bu', 'bir', 'icin', 'da', 'de']);
 
 export interface BlockMatch {
@@ -38,7 +38,7 @@ export async function searchTexts(database: SqlExecutor, query: string): Promise
   if (!terms.some((term) => term.length >= MIN_PREFIX_LENGTH)) return [];
   const rows = await database.query<BlockRow & { documentId: string }>(
     `SELECT texts.documentId, ${BLOCK_COLUMNS}
-     FROM (SELECT rowid AS blockId, bm25(blockSearch, 1, ${APPARATUS_WEIGHT}) AS score FROM blockSearch
+     FROM (SELECT rowid AS blockId, bm25(blockSearch, 1, ${SUPPLEMENT_WEIGHT}) AS score FROM blockSearch
        WHERE blockSearch MATCH ? ORDER BY score LIMIT ${CANDIDATE_COUNT})
      JOIN blocks ON blocks.id = blockId ${SECTION_JOIN}
      JOIN texts ON texts.firstBlockId = blockId - blockId % ${BLOCK_ID_STRIDE}

@@ -36,7 +36,7 @@ const SCHEMA_SQL = `
     kind TEXT NOT NULL,
     text TEXT NOT NULL
   );
-  CREATE VIRTUAL TABLE blockSearch USING fts5(body, apparatus, content = '', contentless_delete = 1, tokenize = 'ascii');
+  CREATE VIRTUAL TABLE blockSearch USING fts5(body, supplement, content = '', contentless_delete = 1, tokenize = 'ascii');
 `;
 
 /** A released migration never changes. After a parser change, append one that empties the tables. */

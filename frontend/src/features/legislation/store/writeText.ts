@@ -4,6 +4,7 @@ import { normalizeSearchText } from '@salname/dataset/text/normalize';
 import { removeFootnoteMarks } from '../parser/patterns';
 import type { Section } from '../parser/types';
 import { forEachInSlices, yieldToEventLoop } from '../timeSlices';
+import { getBlockIdRange } from './readText';
 import { BLOCK_ID_STRIDE } from './textDatabase';
 import type { BlockKind, StoredText } from './types';
 
@@ -15,7 +16,7 @@ interface BlockRow {
   kind: BlockKind;
   text: string;
   /** Footnotes and annexes rank below provisions. */
-  isApparatus: boolean;
+  isSupplementary: boolean;
   searchText: string;
 }
 
@@ -27,8 +28,8 @@ async function createRows(sections: Section[]): Promise<{ sectionRows: SectionRo
   await forEachInSlices(sections, ({ paragraphs, footnotes, ...heading }) => {
     const sectionIndex = blockRows.length;
     function addBlock(kind: BlockKind, text: string): void {
-      const isApparatus = kind === 'footnote' || heading.kind === 'appendix';
-      blockRows.push({ index: blockRows.length, sectionIndex, kind, text, isApparatus, searchText: '' });
+      const isSupplementary = kind === 'footnote' || heading.kind === 'appendix';
+      blockRows.push({ index: blockRows.length, sectionIndex, kind, text, isSupplementary, searchText: '' });
     }
     if (heading.kind !== 'text') addBlock('heading', [heading.label, heading.title].filter(Boolean).join('\n'));
     for (const paragraph of paragraphs) addBlock('paragraph', paragraph);
@@ -52,8 +53,8 @@ const INSERT_BLOCKS_SQL = `
   INSERT INTO blocks SELECT firstId + (value ->> 'index'), firstId + (value ->> 'sectionIndex'),
     value ->> 'kind', value ->> 'text' ${BATCH_SOURCE}`;
 const INSERT_SEARCH_TEXT_SQL = `
-  INSERT INTO blockSearch (rowid, body, apparatus) SELECT firstId + (value ->> 'index'),
-    iif(value ->> 'isApparatus', '', value ->> 'searchText'), iif(value ->> 'isApparatus', value ->> 'searchText', '')
+  INSERT INTO blockSearch (rowid, body, supplement) SELECT firstId + (value ->> 'index'),
+    iif(value ->> 'isSupplementary', '', value ->> 'searchText'), iif(value ->> 'isSupplementary', value ->> 'searchText', '')
     ${BATCH_SOURCE}`;
 
 async function insertRows(
@@ -74,7 +75,7 @@ async function deleteText(transaction: SqlExecutor, documentId: string): Promise
     documentId,
   ]);
   if (!text) return;
-  const idRange = [text.firstBlockId, text.firstBlockId + text.blockCount - 1];
+  const idRange = getBlockIdRange(text);
   await transaction.query('DELETE FROM sections WHERE firstBlockId BETWEEN ? AND ?', idRange);
   await transaction.query('DELETE FROM blocks WHERE id BETWEEN ? AND ?', idRange);
   await transaction.query(
