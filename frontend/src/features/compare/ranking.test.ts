@@ -18,6 +18,13 @@ it.each(FIGURES)("gives each district the rank by %s that the unit's own page co
   expect(rows.map(({ rank }) => rank)).toEqual(units.map((unit) => getRank(unit, units, figure)));
 });
 
+it('gives equal values one rank and skips the next', async () => {
+  const provinces = (await listUnits(database, 'province')).slice(0, 4);
+  const units = provinces.map((unit, index) => ({ ...unit, population: [30, 20, 20, 10][index]! }));
+  const { rows } = buildRanking(units, rankingOptionsSchema.parse({}), formatters.tr);
+  expect(rows.map(({ rank }) => rank)).toEqual([1, 2, 2, 4]);
+});
+
 it('ranks the provinces of a region', async () => {
   const { scope, rows } = await loadRanking({ region: 'Ege' });
   expect([scope, rows[0]?.unit.name, rows[0]?.rank]).toEqual(['Ege · 8 il', 'İzmir', 1]);

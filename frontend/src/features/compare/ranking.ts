@@ -6,7 +6,7 @@ import type { CsvTable } from '@/hooks/useCsvExport';
 import { isInArea } from '@/lib/areaFilter';
 import type { Formatter } from '@/lib/formatter';
 import { translators } from '@/lib/i18n';
-import { FIGURES, getFigure, sortByFigure } from '@/lib/unitFigures';
+import { type Figure, FIGURES, getFigure, getRank, sortByFigure } from '@/lib/unitFigures';
 
 import { type BarExtent, createBarScale } from './barScale';
 import { createFigureLabels } from './figureLabels';
@@ -50,19 +50,30 @@ function describeScope(units: Unit[], { type, region, province }: RankingOptions
   return `${name} · ${t(`rankings.${type}Count`, { count: units.length })}`;
 }
 
+/** `getRank` for each of `sortedUnits` in linear time: a unit can tie only with the one before it. */
+function listRanks(sortedUnits: Unit[], figure: Figure): (number | null)[] {
+  let rank = 1;
+  return sortedUnits.map((unit, index) => {
+    const rankAgainstPrevious = getRank(unit, sortedUnits.slice(Math.max(index - 1, 0), index), figure);
+    if (rankAgainstPrevious === null) return null;
+    if (rankAgainstPrevious > 1) rank = index + 1;
+    return rank;
+  });
+}
+
 /** Ranks the units that are in the chosen region or province. Those without the figure are last in either order. */
 export function buildRanking(allUnits: Unit[], options: RankingOptions, formatter: Formatter): Ranking {
   const { figure, region, province, order } = options;
   const scopedUnits = allUnits.filter((unit) => isInArea(unit, { region, provinceId: province }));
   const units = sortByFigure(scopedUnits, figure);
   const values = units.map((unit) => getFigure(unit, figure));
+  const ranks = listRanks(units, figure);
   const getExtent = createBarScale(figure, values);
   const { title, getOwnPeriod } = createFigureLabels(units, figure, formatter);
 
-  const rows = units.map((unit): RankingRow => {
+  const rows = units.map((unit, index): RankingRow => {
     const value = getFigure(unit, figure);
-    const rank = value === null ? null : values.indexOf(value) + 1;
-    return { unit, rank, value, period: getOwnPeriod(unit), extent: getExtent(value) };
+    return { unit, rank: ranks[index] ?? null, value, period: getOwnPeriod(unit), extent: getExtent(value) };
   });
   const rankedRows = rows.filter(({ rank }) => rank !== null);
   if (order === 'lowestFirst') rankedRows.reverse();
