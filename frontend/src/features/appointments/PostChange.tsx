@@ -22,7 +22,7 @@ export function PostChange({ appointment }: { appointment: Appointment }): React
       <Text variant="caption">{previousPost}</Text>
       {newPost && (
         <View style={styles.newPost}>
-          <Icon name="return-down-forward" size={16} color={color} />
+          <Icon name="return-down-forward" size={14} color={color} />
           <Text
             variant="control"
             color={text}
@@ -38,6 +38,6 @@ export function PostChange({ appointment }: { appointment: Appointment }): React
 }
 
 const styles = StyleSheet.create({
-  newPost: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  newPost: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   text: { flex: 1 },
 });

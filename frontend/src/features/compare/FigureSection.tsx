@@ -32,7 +32,9 @@ export function FigureSection({ group: { figure, title, bars }, getUnitColor }: 
             <Touchable key={unitId} href={getUnitPath(unitId)} feedback="highlight" style={styles.row}>
               <View style={styles.texts}>
                 <Text style={styles.label}>{label}</Text>
-                <Text variant="row">{formatFigure(figure, value)}</Text>
+                <Text variant="row" style={styles.value}>
+                  {formatFigure(figure, value)}
+                </Text>
               </View>
               <Bar extent={extent} color={getUnitColor(unitId)} height={9} />
             </Touchable>
@@ -48,5 +50,6 @@ const styles = StyleSheet.create({
   bars: { paddingTop: 6, paddingBottom: 10 },
   row: { minHeight: TOUCH_TARGET_SIZE, gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 5 },
   texts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  label: { flexGrow: 1, flexShrink: 1, fontSize: 14 },
+  label: { flexShrink: 1, fontSize: 14 },
+  value: { marginLeft: 'auto' },
 });

@@ -25,8 +25,8 @@ export function RankingHeader({ ranking, options, onChange }: RankingHeaderProps
     <>
       <HeaderCard
         accent={options.type === 'province' ? 'primary' : 'districts'}
-        overline={ranking.scope}
         title={ranking.title}
+        subtitle={ranking.scope}
         titleVariant="heading"
         artwork={<UnitShape unitId={options.province} width={92} height={64} />}
       >

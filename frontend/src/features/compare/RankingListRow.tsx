@@ -35,7 +35,9 @@ export function RankingListRow({ row, figure }: { row: RankingRow; figure: Figur
             <Text variant="row">{formatUnitName(unit)}</Text>
             <Text variant="footnote">{period ? `${parentName} · ${period}` : parentName}</Text>
           </View>
-          <Text variant="row">{formatFigure(figure, value)}</Text>
+          <Text variant="row" style={styles.value}>
+            {formatFigure(figure, value)}
+          </Text>
         </View>
         <Bar extent={extent} color={extent.end < extent.start ? accents.institutions.color : accent.color} height={6} />
       </View>
@@ -55,5 +57,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   body: { flex: 1, gap: 6 },
   texts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  names: { flexGrow: 1, flexShrink: 1 },
+  names: { flexShrink: 1 },
+  value: { marginLeft: 'auto' },
 }));

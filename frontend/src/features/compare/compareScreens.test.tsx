@@ -71,7 +71,12 @@ describe('Rankings', () => {
   test('switching to provinces leaves the chosen province', async () => {
     await renderApp('/rankings?province=63');
     await pressByRole('radio', 'İller');
-    expect(await screen.findByText('TÜRKİYE · 81 İL')).toBeOnTheScreen();
+    expect(await screen.findByText('Türkiye · 81 il')).toBeOnTheScreen();
+  });
+
+  test('the scope keeps the spelling of a Turkish name in English', async () => {
+    await renderApp('/rankings?province=35', { language: 'en' });
+    expect(await screen.findByText('İzmir · 30 districts')).toBeOnTheScreen();
   });
 
   test('the export holds the rows on screen, in their order', async () => {

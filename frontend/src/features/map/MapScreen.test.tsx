@@ -139,6 +139,13 @@ describe('selection', () => {
     await waitFor(() => expect(listDrawnIds('province')).toHaveLength(81));
   });
 
+  test('the title of the list keeps Turkish letter case in English', async () => {
+    await renderMap('/?unit=35', { language: 'en' });
+    await findCardTitle('İzmir');
+    await pressButton('Show as a list');
+    expect(await screen.findByText('DISTRICTS OF İZMİR')).toBeOnTheScreen();
+  });
+
   test('the list selects a unit without the map', async () => {
     await renderMap('/?unit=16');
     await findCardTitle('Bursa');

@@ -37,7 +37,9 @@ export function Legend({ layer, level }: { layer: ThematicLayer; level: UnitType
     <View testID="map-legend" style={styles.legend}>
       <View style={styles.row}>
         <Text variant="row">{t(`legend.titles.${layer}`)}</Text>
-        <Text variant="footnote">{t(`legend.sources.${layer}`, years)}</Text>
+        <Text variant="footnote" style={styles.source}>
+          {t(`legend.sources.${layer}`, years)}
+        </Text>
       </View>
       <View accessible role="img" aria-label={t('legend.breaks', { values: ticks.join('; ') })} style={styles.scale}>
         <View style={styles.classes}>
@@ -75,6 +77,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  source: { flexShrink: 1 },
   scale: { marginTop: spacing.xs, gap: spacing.xs },
   classes: { flexDirection: 'row' },
   swatch: { flex: 1, height: 10, marginHorizontal: 1, borderRadius: radii.pill },

@@ -1,3 +1,4 @@
+import { toTurkishUpperCase } from '@salname/dataset/text/turkishCase';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -37,7 +38,9 @@ export function UnitList({
     const listedUnits = (peers ?? []).filter((unit) => !provinceId || unit.provinceId === provinceId);
     return layer === 'boundaries' ? listedUnits : sortByFigure(listedUnits, layer);
   }, [layer, peers, provinceId]);
-  const title = provinceId ? t('list.districts', { name: units[0]?.provinceName ?? '' }) : t('list.provinces');
+  // English casing rules would turn İzmir into İZMIR.
+  const provinceName = toTurkishUpperCase(units[0]?.provinceName ?? '');
+  const title = provinceId ? t('list.districts', { name: provinceName }) : t('list.provinces');
 
   function chooseUnit(unitId: string): void {
     dispatch({ type: 'frameUnit', unitId });
