@@ -1,6 +1,8 @@
 import { doBoundsIntersect } from '@salname/dataset/geometry/bounds';
 import type { Page } from 'playwright-core';
 
+import { isDistrictZoom } from '@/features/map/model/visibleShapes';
+
 import { dragFingers, type Point } from './lib/gestures';
 import { type PageOptions, type Preview, setOnline, startPreview } from './lib/preview';
 
@@ -31,7 +33,20 @@ async function waitForCamera() {
 
 async function openMap(route: string, options?: PageOptions) {
   page = await preview.openPage(route, { language: 'en', ...options });
+  // The camera rests on the country until the unit's geometry has loaded.
+  if (route.includes('unit=')) await page.getByTestId(/^map-focus-/).waitFor();
   await waitForCamera();
+}
+
+/** The canvas is placed on a plane of 100 map units to the point. */
+function getDrawnCamera() {
+  return page
+    .getByTestId('map-canvas')
+    .last()
+    .evaluate((canvas) => {
+      const { a: scale, e: x, f: y } = new DOMMatrix(getComputedStyle(canvas).transform);
+      return { x: 100 * x, y: 100 * y, resolution: 100 * scale };
+    });
 }
 
 async function getShapeBox(testId: string) {
@@ -64,7 +79,7 @@ test('acceptance check 1: offline, the map shows 81 province boundaries', async 
 
 test('acceptance check 2: pinching into Bursa shows its districts, and a tap shows the district governor', async () => {
   await openMap('/');
-  while (!(await page.getByTestId('map-district-1783').count())) await pinchOpen(await getShapeBox('map-province-16'));
+  while (!isDistrictZoom(await getDrawnCamera())) await pinchOpen(await getShapeBox('map-province-16'));
   await tapShape('map-district-1783');
   await waitForCard('Büyükorhan');
   expect(await page.getByTestId('map-card').innerText()).toMatch(/Elif Çelik\s+District Governor/);
@@ -144,6 +159,16 @@ test('acceptance check 8: "Near me" highlights the district at the position of t
   await page.getByText('You are here').waitFor();
   await waitForCamera();
   expect((await getShapeBox('map-selection-1783')).width).toBeGreaterThan(44);
+});
+
+test.each([
+  ['a small phone', { viewport: 'small' }],
+  ['large text', { fontScale: 2 }],
+] as const)('the longest district name fits on one line of the card with %s', async (_name, options) => {
+  await openMap('/?unit=1535', options);
+  const heading = page.getByTestId('map-card').getByRole('heading', { name: 'Mustafakemalpaşa' });
+  const lineHeight = await heading.evaluate((element) => parseFloat(getComputedStyle(element).lineHeight));
+  expect((await heading.boundingBox())!.height).toBeCloseTo(lineHeight, 0);
 });
 
 test('turning a tablet keeps the selection', async () => {

@@ -33,6 +33,7 @@ export const scenes: Scene[] = [
   { name: 'map-province', route: '/?unit=63', prepare: waitForCamera },
   { name: 'map-small-district', route: '/?unit=1186', prepare: chooseLayer('Yoğunluk', 'Density') },
   { name: 'map-central-district', route: '/?unit=1199', prepare: waitForCamera },
+  { name: 'map-long-name', route: '/?unit=1535', prepare: waitForCamera },
   { name: 'map-unknown-unit', route: '/?unit=9999' },
   { name: 'map-near-me', route: '/', options: createLocationOptions(39.79, 28.9), prepare: tapNearMe },
   { name: 'map-near-me-at-sea', route: '/', options: createLocationOptions(40.85, 27.95), prepare: tapNearMe },

@@ -33,10 +33,9 @@ function UnitHeader({ unit, onClose }: { unit: Unit; onClose: () => void }): Rea
   return (
     <View>
       <View style={styles.header}>
-        <Text variant="heading" role="heading" style={styles.title}>
+        <Text variant="heading" role="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
           {formatUnitName(unit)}
         </Text>
-        <FavouriteButton unitId={unit.id} />
         <IconButton icon="close" label={t('close')} onPress={onClose} />
       </View>
       <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
@@ -101,8 +100,10 @@ export function UnitCard({
           </>
         )}
       </ScrollView>
+      <Divider />
       <View style={styles.actions}>
         {secondaryActions}
+        <FavouriteButton unitId={unit.id} />
         <Button label={t('map:open')} href={getUnitPath(unit.id)} style={styles.openButton} />
       </View>
     </Card>
@@ -115,6 +116,6 @@ const styles = StyleSheet.create({
   summary: { paddingTop: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.md, gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: 14, paddingTop: spacing.xs },
-  openButton: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  openButton: { flexGrow: 1 },
 });
