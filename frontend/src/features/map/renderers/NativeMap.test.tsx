@@ -60,6 +60,17 @@ test('a press on the map is hit-tested, and the selection is the last polygon', 
   await waitFor(() => expect(screen.getAllByTestId('polygon').at(-1)!.props.fillColor).toBe('#818CF8B3'));
 });
 
+test('a layer change mounts the outlines again, so that they stay above the areas', async () => {
+  await renderNativeMap();
+  await selectBuyukorhan();
+  const findProvinceOutline = () => screen.getAllByTestId('polygon').find(({ props }) => props.strokeWidth === 1.6);
+  await waitFor(() => expect(findProvinceOutline()).toBeDefined());
+  const previousOutline = findProvinceOutline();
+  await fireEvent.press(screen.getByRole('radio', { name: 'Nüfus' }));
+  await waitFor(() => expect(previousOutline).not.toBeOnTheScreen());
+  expect(findProvinceOutline()).toBeOnTheScreen();
+});
+
 test('there are at most 40 labels', async () => {
   await renderNativeMap();
   await selectBuyukorhan();

@@ -52,13 +52,20 @@ export function NativeMap({
     if (nativeEvent.action !== 'marker-press') onPress(projectCoordinates(nativeEvent.coordinate));
   }
 
-  function renderGroup({ name, stroke, strokeWidth, items }: ShapeGroup, zIndex: number): ReactNode {
+  function renderGroup({ name, stroke, strokeWidth, items }: ShapeGroup): ReactNode {
     return items.map(({ shape, fill }) => (
-      <NativeShape key={`${name}-${shape.id}`} {...{ Polygon, shape, fill, stroke, strokeWidth, zIndex }} />
+      <NativeShape
+        key={`${name}-${shape.id}`}
+        Polygon={Polygon}
+        shape={shape}
+        fill={fill}
+        stroke={stroke}
+        strokeWidth={strokeWidth}
+      />
     ));
   }
 
-  // Apple Maps ignores zIndex and draws the latest polygon on top, so outlines remount when an area changes.
+  // Neither platform applies a polygon's zIndex. The latest polygon is on top, so outlines remount when an area changes.
   const areaSignature = scene.areaGroups.flatMap(({ items }) => items.map(({ shape, fill }) => shape.id + fill)).join();
 
   return (
@@ -86,10 +93,8 @@ export function NativeMap({
       }
       onPress={handlePress}
     >
-      {scene.areaGroups.map((group, index) => renderGroup(group, index))}
-      <Fragment key={areaSignature}>
-        {scene.outlineGroups.map((group, index) => renderGroup(group, scene.areaGroups.length + index))}
-      </Fragment>
+      {scene.areaGroups.map(renderGroup)}
+      <Fragment key={areaSignature}>{scene.outlineGroups.map(renderGroup)}</Fragment>
       {scene.userPoint && (
         <NativeMark Marker={Marker} point={scene.userPoint} size={USER_DOT_FRAME} onPress={onPress}>
           <UserDotMark center={{ x: USER_DOT_SIZE / 2, y: USER_DOT_SIZE / 2 }} />

@@ -21,7 +21,6 @@ interface NativeShapeProps {
   fill: string;
   stroke: string;
   strokeWidth: number;
-  zIndex: number;
 }
 
 /** Memoized, because on iOS any prop update moves a polygon to the top. */
@@ -31,7 +30,6 @@ export const NativeShape = memo(function NativeShape({
   fill,
   stroke,
   strokeWidth,
-  zIndex,
 }: NativeShapeProps): ReactNode {
   const polygons = useMemo(
     () => decodePolygons(shape.path).map((rings) => rings.map((ring) => ring.map(unprojectPoint))),
@@ -45,7 +43,6 @@ export const NativeShape = memo(function NativeShape({
       fillColor={fill === NO_FILL ? fill : fill + FILL_ALPHA}
       strokeColor={stroke}
       strokeWidth={strokeWidth}
-      zIndex={zIndex}
       tappable={false}
     />
   ));
