@@ -41,6 +41,7 @@ it.each([
   ['a misspelt province', 'Trabzn Valisi', 'Trabzon Valisi'],
   ['a misspelt title', 'Bolu - Mudurnu Kaymakmı', 'Bolu - Mudurnu Kaymakamı'],
   ['a missing title', 'Bursa - Yıldırım', 'Bursa - Yıldırım Kaymakamı'],
+  ['a misspelt district with no title', 'Bursa - Yıldrım', 'Bursa - Yıldırım Kaymakamı'],
   ['the wrong province', 'Bursa - Pendik Kaymakamı', 'İstanbul - Pendik Kaymakamı'],
   ['an office with a second title', 'Kars Valisi ve Belediye Başkan Vekili', 'Kars Valisi'],
 ])('suggests the office for %s', (_, post, label) => {
@@ -55,5 +56,9 @@ it('lists every district of a name that has no province', () => {
 });
 
 it('does not resolve a central district, which has no district governor', () => {
-  expect(resolvePost(index, 'Bolu - Merkez Kaymakamı').kind).toBe('unresolved');
+  expect(resolvePost(index, 'Bolu - Merkez Kaymakamı')).toEqual({ kind: 'centralDistrict' });
+});
+
+it('suggests no district for an unknown title', () => {
+  expect(resolvePost(index, 'Büyükelçi')).toEqual({ kind: 'unresolved', suggestions: [] });
 });

@@ -18,10 +18,13 @@ export type PostResolution =
   | { kind: 'office'; office: Office }
   /** A ministry post, a candidacy or anything else that is not a posting. */
   | { kind: 'other' }
+  /** A central district has no district governor. */
+  | { kind: 'centralDistrict' }
   | { kind: 'unresolved'; suggestions: string[] };
 
 const SUGGESTION_COUNT = 3;
 const MAX_SUGGESTION_DISTANCE = 4;
+const UNTITLED_EDIT_WEIGHT = 2;
 
 const OFFICE_TITLE_PATTERN = /\b(valisi|kaymakami|vali yardimcisi)\b/;
 const FORMER_POST_PATTERN = /\beski\b|^merkez vali/;
@@ -77,10 +80,12 @@ function isOtherPost(post: string): boolean {
 
 /** Close spellings, then the offices whose district name is in `post` under another province or with no title. */
 function suggestOffices(index: OfficeIndex, post: string): string[] {
-  const postKeys = [createPostKey(post), createPostKey(`${post} Kaymakamı`)];
+  const postKey = createPostKey(post);
+  const titledKey = createPostKey(`${post} Kaymakamı`);
   const scoredOffices = [...index.officesByKey].flatMap(([key, offices]) => {
-    const editCount = Math.min(...postKeys.map((postKey) => distance(postKey, key)));
-    const score = postKeys.some((postKey) => postKey.includes(key)) ? Math.min(editCount, 1.5) : editCount;
+    // A cell with no title is all name, so the same number of edits would reach unrelated districts.
+    const editCount = Math.min(distance(postKey, key), UNTITLED_EDIT_WEIGHT * distance(titledKey, key));
+    const score = postKey.includes(key) || titledKey.includes(key) ? Math.min(editCount, 1.5) : editCount;
     return offices.map(({ label }) => ({ label, score }));
   });
   const bestScore = Math.min(...scoredOffices.map(({ score }) => score));
@@ -96,7 +101,9 @@ export function resolvePost(index: OfficeIndex, post: string): PostResolution {
   const [office, ...namesakes] = index.officesByKey.get(createPostKey(post)) ?? [];
   if (office && namesakes.length === 0) return { kind: 'office', office };
   if (office) return { kind: 'unresolved', suggestions: [office, ...namesakes].map(({ label }) => label) };
-  return isOtherPost(post) ? { kind: 'other' } : { kind: 'unresolved', suggestions: suggestOffices(index, post) };
+  if (isOtherPost(post)) return { kind: 'other' };
+  if (createPostKey(post).endsWith('merkezkaymakami')) return { kind: 'centralDistrict' };
+  return { kind: 'unresolved', suggestions: suggestOffices(index, post) };
 }
 
 export function isSameOffice(

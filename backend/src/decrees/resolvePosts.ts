@@ -25,6 +25,11 @@ export function resolvePosts(index: OfficeIndex, row: DecreeRow, otherPosts: str
     const resolution = resolvePost(index, post);
     if (resolution.kind === 'office') return resolution.office;
     if (resolution.kind === 'other' || otherPosts.includes(post)) return null;
+    if (resolution.kind === 'centralDistrict') {
+      throw new RowProblem(`The ${columnName} "${post}" names a central district, which has no district governor`, [
+        'Correct the cell',
+      ]);
+    }
     throw new RowProblem(`The ${columnName} "${post}" does not identify one office`, [
       ...resolution.suggestions.map((label) => `Change it to "${label}"`),
       `--other-post "${post}" if it is not a governor, deputy governor or district governor post`,
