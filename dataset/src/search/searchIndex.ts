@@ -39,15 +39,17 @@ interface PendingRow extends EntryFields {
 
 /** Fills `pendingEntries` with what `source` selects now, and `staleEntries` with what the index holds for it. */
 async function collectEntries(transaction: SqlExecutor, source: EntrySource, ids: string[] | 'all'): Promise<void> {
-  const idCondition = ids === 'all' ? 'true' : 'id IN (SELECT value FROM json_each(?))';
+  const buildScopeSql = (table: string): string =>
+    ids === 'all' ? table : `json_each(?) AS affected CROSS JOIN ${table} ON ${table}.id = affected.value`;
   const parameters = ids === 'all' ? [] : [JSON.stringify(ids)];
   await transaction.query(
-    `WITH source (${SOURCE_COLUMNS}) AS (${source.sql}) INSERT INTO pendingEntries SELECT * FROM source WHERE ${idCondition}`,
+    `WITH source (${SOURCE_COLUMNS}) AS (${source.sql})
+      INSERT INTO pendingEntries SELECT source.* FROM ${buildScopeSql('source')}`,
     parameters,
   );
   await transaction.query(
-    `INSERT INTO staleEntries SELECT entryKey FROM searchEntries
-      WHERE groupIndex IN (${source.groups.map(getGroupIndex).join(', ')}) AND ${idCondition}`,
+    `INSERT INTO staleEntries SELECT entryKey FROM ${buildScopeSql('searchEntries')}
+      WHERE groupIndex IN (${source.groups.map(getGroupIndex).join(', ')})`,
     parameters,
   );
 }
