@@ -54,7 +54,7 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
-      // Phones stay upright; tablets rotate.
+      // iPhones stay upright; iPads rotate.
       UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
     },
     privacyManifests: {

@@ -103,6 +103,7 @@ export async function renderApp(url: string, options: RenderOptions = {}) {
     pdfView: createFakePdfView(),
     push: createFakePush(),
     sharing: { shareText: jest.fn(async () => {}), shareCsv: jest.fn(async () => {}) },
+    systemTheme: { setTheme: jest.fn() },
     ...options.services,
   };
   if (editDataset) {

@@ -33,13 +33,13 @@ function BackButton(): ReactNode {
   );
 }
 
-/** The background, top safe area and header bar of a screen. */
+/** The background, safe areas and header bar of a screen. */
 export function Screen({ title, isTab = false, actions, children }: ScreenProps): ReactNode {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const hasLargeTitle = useContext(ListPaneContext) !== null || isTab;
   return (
-    <View style={[styles.screen, { paddingTop: top + spacing.sm }]}>
+    <View style={[styles.screen, { paddingTop: top + spacing.sm, paddingLeft: left, paddingRight: right }]}>
       <View style={styles.column}>
         {title !== undefined && (
           <View style={styles.header}>

@@ -51,6 +51,7 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps):
             onStartShouldSetResponder={() => true}
             onResponderGrant={({ nativeEvent }) => void (dragStartY.current = nativeEvent.pageY)}
             onResponderMove={({ nativeEvent }) => offsetY.set(Math.max(0, nativeEvent.pageY - dragStartY.current))}
+            onResponderTerminate={settleSheet}
             onResponderRelease={() => (offsetY.get() > DISMISS_DISTANCE ? onClose() : settleSheet())}
           >
             <View style={styles.handle} />

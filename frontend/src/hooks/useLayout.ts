@@ -3,10 +3,13 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const WIDE_MIN_WIDTH = 740;
+/** Leaves out a phone in landscape. */
+const WIDE_MIN_HEIGHT = 500;
 
 /** True when the window shows the side rail and two panes. */
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= WIDE_MIN_WIDTH;
+  const { width, height } = useWindowDimensions();
+  return width >= WIDE_MIN_WIDTH && height >= WIDE_MIN_HEIGHT;
 }
 
 /** The distance from the window's bottom edge to the top of the floating tab bar, where it shows. */

@@ -23,6 +23,10 @@ test('upper case follows the language', () => {
   expect([tr.formatUpperCase('Valiler'), en.formatUpperCase('Districts')]).toEqual(['VALİLER', 'DISTRICTS']);
 });
 
+test('a Turkish name keeps its dotted İ in English upper case', () => {
+  expect(en.formatUpperCase('Districts of Türkiye')).toBe('DISTRICTS OF TÜRKİYE');
+});
+
 test('density has one decimal, with the separator of the language', () => {
   const density = getFigure(sanliurfa, 'density');
   expect([tr.formatFigure('density', density), en.formatFigure('density', density)]).toEqual(['117,8', '117.8']);

@@ -10,6 +10,9 @@ import type { Figure } from './unitFigures';
 
 export const MISSING_VALUE = '—';
 
+/** A word with a Turkish letter keeps Turkish casing in English text: TÜRKİYE. */
+const TURKISH_WORD_PATTERN = /\S*[çğıöşüÇĞİÖŞÜ]\S*/g;
+
 export interface UnitNames {
   id: string;
   name: string;
@@ -99,7 +102,8 @@ function createFormatter(language: Language): Formatter {
       const unitName = isTurkishDistrict ? `${unit.provinceName} ${unit.name}` : formatter.formatFullUnitName(unit);
       return t(`offices.${title}`, { unit: unitName });
     },
-    formatUpperCase: (text) => (isTurkish ? toTurkishUpperCase(text) : text.toUpperCase()),
+    formatUpperCase: (text) =>
+      isTurkish ? toTurkishUpperCase(text) : text.replace(TURKISH_WORD_PATTERN, toTurkishUpperCase).toUpperCase(),
   };
   return formatter;
 }

@@ -13,3 +13,8 @@ test('development sorts rank 1 first and a missing rank last', () => {
   const units = [null, 7, 1].map((developmentRank) => createUnit({ developmentRank }));
   expect(sortByFigure(units, 'development').map((unit) => unit.developmentRank)).toEqual([1, 7, null]);
 });
+
+test('values that only round alike have different ranks', () => {
+  const units = [1001, 1004].map((population) => createUnit({ population, areaKm2: 100 }));
+  expect(units.map((unit) => getRank(unit, units, 'density'))).toEqual([2, 1]);
+});

@@ -14,29 +14,30 @@ export interface UnitFigures {
   developmentRank: number | null;
 }
 
-function roundToOneDecimal(value: number): number {
-  return Math.round(value * 10) / 10;
-}
-
-/** Density is in people/km² and change in percent, both rounded to one decimal. */
-export function getFigure(unit: UnitFigures, figure: Figure): number | null {
+function computeExactFigure(unit: UnitFigures, figure: Figure): number | null {
   switch (figure) {
     case 'population':
       return unit.population;
     case 'area':
       return unit.areaKm2 || null;
     case 'density':
-      return unit.areaKm2 ? roundToOneDecimal(unit.population / unit.areaKm2) : null;
+      return unit.areaKm2 ? unit.population / unit.areaKm2 : null;
     case 'change':
-      return unit.basePopulation ? roundToOneDecimal((unit.population / unit.basePopulation - 1) * 100) : null;
+      return unit.basePopulation ? (unit.population / unit.basePopulation - 1) * 100 : null;
     case 'development':
       return unit.developmentRank;
   }
 }
 
-/** Higher is first. Development is already a rank, so its lowest value is first. */
+/** Density is in people/km² and change in percent, both rounded to one decimal. */
+export function getFigure(unit: UnitFigures, figure: Figure): number | null {
+  const value = computeExactFigure(unit, figure);
+  return value === null || Number.isInteger(value) ? value : Math.round(value * 10) / 10;
+}
+
+/** Unrounded, so that rounding creates no ties. Higher is first. Development is already a rank, so its lowest value is first. */
 function getScore(unit: UnitFigures, figure: Figure): number {
-  const value = getFigure(unit, figure);
+  const value = computeExactFigure(unit, figure);
   if (value === null) return -Number.MAX_VALUE;
   return figure === 'development' ? -value : value;
 }

@@ -24,6 +24,11 @@ export interface SharingService {
   shareCsv(fileName: string, content: string): Promise<void>;
 }
 
+export interface SystemThemeService {
+  /** Sets the theme of what the system draws: the keyboard, navigation bar and share sheet. */
+  setTheme(theme: 'system' | 'light' | 'dark'): void;
+}
+
 /** Everything that differs between a phone, the browser preview and a test. */
 export interface Services {
   api: ApiService;
@@ -36,6 +41,7 @@ export interface Services {
   pdfView: PdfViewService;
   push: PushService;
   sharing: SharingService;
+  systemTheme: SystemThemeService;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

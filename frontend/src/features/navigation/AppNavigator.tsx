@@ -51,7 +51,14 @@ export function AppNavigator(): ReactNode {
         </View>
       )}
       <View style={styles.stack}>
-        <Stack screenOptions={{ headerShown: false, animation: hasAnimation ? 'default' : 'none' }} />
+        {/* A full-screen back gesture would take over dragging on a chart or a PDF. */}
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            fullScreenGestureEnabled: false,
+            animation: hasAnimation ? 'default' : 'none',
+          }}
+        />
       </View>
       <ToastHost />
       <BackgroundEffects />

@@ -1,12 +1,13 @@
 import { useLocales } from 'expo-localization';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
 import { type Language, translators } from '@/lib/i18n';
 import { darkTheme, lightTheme, ThemeContext } from '@/lib/theme';
+import { useServices } from '@/services/services';
 import { useSettings } from '@/state/settings';
 
 const LIGHT_NAVIGATION_THEME = {
@@ -30,6 +31,8 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   const systemLanguage = useSystemLanguage();
   const systemScheme = useColorScheme();
   const isDark = (theme === 'system' ? systemScheme : theme) === 'dark';
+  const { systemTheme } = useServices();
+  useEffect(() => void systemTheme.setTheme(theme), [systemTheme, theme]);
   return (
     <I18nextProvider i18n={translators[language === 'system' ? systemLanguage : language]}>
       <ThemeContext value={isDark ? darkTheme : lightTheme}>

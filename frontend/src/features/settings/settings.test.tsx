@@ -14,6 +14,12 @@ test('acceptance check 11: English applies to labels and unit names at once', as
   expect(await screen.findByRole('link', { name: /Central District.*Bolu Province/ })).toBeOnTheScreen();
 });
 
+test('the chosen theme also applies to what the system draws', async () => {
+  const { services } = await renderApp('/settings');
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Koyu' }));
+  expect(services.systemTheme.setTheme).toHaveBeenLastCalledWith('dark');
+});
+
 test('About says that Salname is not an official publication', async () => {
   await renderApp('/about', { language: 'en' });
   expect(await screen.findByText(/not an official publication/)).toBeOnTheScreen();

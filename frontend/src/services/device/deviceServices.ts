@@ -1,3 +1,5 @@
+import { Appearance } from 'react-native';
+
 import type { Services } from '../services';
 import { deviceApi } from './api';
 import { deviceAssets } from './assets';
@@ -20,4 +22,5 @@ export const deviceServices: Omit<Services, 'push'> = {
   network: deviceNetwork,
   pdfView: devicePdfView,
   sharing: deviceSharing,
+  systemTheme: { setTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'auto' : theme) },
 };
