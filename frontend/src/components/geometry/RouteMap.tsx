@@ -19,16 +19,16 @@ interface RouteMapProps {
 }
 
 /** Map units for one point on a phone, where the country is about 320 points wide. */
-const POINT = 600;
+const UNITS_PER_POINT = 600;
 const ROUTE_COLOR = '#6EE7B7';
 /** How far a line bends to the side, as a share of its length, so that a move and its return stay apart. */
-const BEND = 0.12;
+const CURVATURE = 0.12;
 /** From this many dots on, the marks are finer. */
 const DENSE_DOT_COUNT = 20;
 
 function createArcPath(from: Point, to: Point): string {
-  const controlX = (from.x + to.x) / 2 + (to.y - from.y) * BEND;
-  const controlY = (from.y + to.y) / 2 - (to.x - from.x) * BEND;
+  const controlX = (from.x + to.x) / 2 + (to.y - from.y) * CURVATURE;
+  const controlY = (from.y + to.y) / 2 - (to.x - from.x) * CURVATURE;
   return `M${from.x},${from.y}Q${controlX},${controlY},${to.x},${to.y}`;
 }
 
@@ -44,19 +44,19 @@ function Routes({
     return [...new Set(ids)].flatMap((id) => (summaries[id] ? [projectCoordinates(summaries[id].centroid)] : []));
   }
   const dots = listPoints(unitIds);
-  const markUnit = dots.length >= DENSE_DOT_COUNT ? 0.6 * POINT : POINT;
+  const markUnit = dots.length >= DENSE_DOT_COUNT ? 0.6 * UNITS_PER_POINT : UNITS_PER_POINT;
   const arcPaths = moves.map(({ fromUnitId, toUnitId }) => {
     const [from, to] = listPoints([fromUnitId, toUnitId]);
     return from && to ? createArcPath(from, to) : '';
   });
 
   return (
-    <Svg width="100%" height="100%" viewBox={formatViewBox(expandBounds(country.bounds, 4 * POINT))}>
+    <Svg width="100%" height="100%" viewBox={formatViewBox(expandBounds(country.bounds, 4 * UNITS_PER_POINT))}>
       <Path
         d={country.provinces.map(({ path }) => path).join('')}
         fill={onDarkColors.border}
         stroke={onDarkColors.border}
-        strokeWidth={0.6 * POINT}
+        strokeWidth={0.6 * UNITS_PER_POINT}
         strokeLinejoin="bevel"
       />
       <Path

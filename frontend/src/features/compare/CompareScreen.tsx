@@ -17,12 +17,12 @@ import { buildComparisonTable } from './comparisonTable';
 import { buildFigureGroups } from './figureGroups';
 import { FigureSection } from './FigureSection';
 import { FigureSources } from './FigureSources';
-import { FirstUnitInvitation, SecondUnitInvitation } from './Invitation';
 import { PopulationSection } from './PopulationSection';
 import { buildPopulationSeries, type SeriesMode } from './populationSeries';
 import { type Comparison, loadComparison, MAX_UNIT_COUNT, parseUnitIds } from './queries';
 import { SelectedUnitChips } from './UnitChips';
 import { UnitPicker } from './UnitPicker';
+import { FirstUnitPrompt, SecondUnitPrompt } from './UnitPrompts';
 import { useUnitColor } from './useUnitColor';
 
 /** Says what was wrong with the `units` parameter of a link. */
@@ -69,7 +69,7 @@ export function CompareScreen(): ReactNode {
   const content = (
     <ScrollContent>
       <SelectedUnitChips units={units} onRemove={removeUnit} onAdd={openPicker} />
-      {units.length === 1 && units[0] && <SecondUnitInvitation unitId={units[0].id} onSelect={addUnit} />}
+      {units.length === 1 && units[0] && <SecondUnitPrompt unitId={units[0].id} onSelect={addUnit} />}
       <PopulationSection units={units} series={series} mode={mode} onModeChange={setMode} />
       {groups.map((group) => (
         <FigureSection key={group.title} group={group} getUnitColor={getUnitColor} />
@@ -84,7 +84,7 @@ export function CompareScreen(): ReactNode {
         {(comparison) => (
           <>
             <LinkNotices comparison={comparison} />
-            {units.length > 0 ? content : <FirstUnitInvitation onBrowse={openPicker} onSelect={addUnit} />}
+            {units.length > 0 ? content : <FirstUnitPrompt onBrowse={openPicker} onSelect={addUnit} />}
           </>
         )}
       </QueryView>

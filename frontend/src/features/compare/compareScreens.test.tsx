@@ -29,7 +29,7 @@ describe('Compare', () => {
     expect(router.getPathnameWithParams()).toBe('/compare?units=1783');
   });
 
-  test('removing a unit leaves the other, with an invitation', async () => {
+  test('removing a unit leaves the other, with a prompt for another', async () => {
     await renderApp('/compare?units=63,27');
     await pressByRole('button', 'Çıkar: Şanlıurfa');
     expect(await screen.findByText('Karşılaştırmak için bir il veya ilçe daha ekleyin.')).toBeOnTheScreen();

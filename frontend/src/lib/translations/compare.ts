@@ -8,7 +8,7 @@ const tr = {
     title: 'Neleri karşılaştıralım?',
     message: 'En az iki, en çok dört il veya ilçe seçin; nüfus, yoğunluk ve gelişmişlik yan yana gelsin.',
   },
-  invitation: 'Karşılaştırmak için bir il veya ilçe daha ekleyin.',
+  secondUnitPrompt: 'Karşılaştırmak için bir il veya ilçe daha ekleyin.',
   unknownUnits: 'Bağlantıdaki bazı birimler bulunamadı: {{ids}}',
   tooManyUnits: 'En çok {{limit}} birim karşılaştırılır; ilk {{limit}} birim gösteriliyor.',
   series: {
@@ -57,7 +57,7 @@ const en: typeof tr = {
     title: 'What shall we compare?',
     message: 'Choose two to four provinces or districts to see their population, density and development side by side.',
   },
-  invitation: 'Add another province or district to compare.',
+  secondUnitPrompt: 'Add another province or district to compare.',
   unknownUnits: 'Some units in the link were not found: {{ids}}',
   tooManyUnits: 'Up to {{limit}} units can be compared; the first {{limit}} are shown.',
   series: {

@@ -16,10 +16,10 @@ import { isNearCamera } from '../model/framing';
 import { CAMERA_ANIMATION_MS, type MapRendererProps } from './rendererProps';
 
 const TIMING = { duration: CAMERA_ANIMATION_MS, easing: Easing.out(Easing.cubic) };
-/** With this easing, a glide of velocity × duration / 3 starts at the finger's speed. */
-const GLIDE_SECONDS = CAMERA_ANIMATION_MS / 1000 / 3;
-const MIN_GLIDE_VELOCITY = 200;
-const MAX_GLIDE_VELOCITY = 2500;
+/** With this easing, a fling of velocity × duration / 3 starts at the finger's speed. */
+const FLING_SECONDS = CAMERA_ANIMATION_MS / 1000 / 3;
+const MIN_FLING_VELOCITY = 200;
+const MAX_FLING_VELOCITY = 2500;
 const DOUBLE_TAP_SCALE = 2.5;
 const DOUBLE_TAP_DELAY_MS = 220;
 const MAX_TAP_DISTANCE = 12;
@@ -54,15 +54,15 @@ export function useCameraGestures({ size, camera, targetCamera, limits, onCamera
     activeGestureCount.set(activeGestureCount.get() - 1);
     if (activeGestureCount.get() > 0) return;
     // Lifting the fingers of a pinch one at a time reads as a fast swipe.
-    if (hasPinched.get() || Math.hypot(velocityX, velocityY) < MIN_GLIDE_VELOCITY) {
+    if (hasPinched.get() || Math.hypot(velocityX, velocityY) < MIN_FLING_VELOCITY) {
       scheduleOnRN(onCameraSettle, liveCamera.get());
       return;
     }
-    const glide = {
-      x: clampValue(velocityX, -MAX_GLIDE_VELOCITY, MAX_GLIDE_VELOCITY) * GLIDE_SECONDS,
-      y: clampValue(velocityY, -MAX_GLIDE_VELOCITY, MAX_GLIDE_VELOCITY) * GLIDE_SECONDS,
+    const flingOffset = {
+      x: clampValue(velocityX, -MAX_FLING_VELOCITY, MAX_FLING_VELOCITY) * FLING_SECONDS,
+      y: clampValue(velocityY, -MAX_FLING_VELOCITY, MAX_FLING_VELOCITY) * FLING_SECONDS,
     };
-    animateCamera(panCamera(liveCamera.get(), glide, limits));
+    animateCamera(panCamera(liveCamera.get(), flingOffset, limits));
   }
 
   const followTarget = useEffectEvent((destination: Camera) => {

@@ -17,12 +17,12 @@ function useFavouriteIds(): string[] {
   return useFavourites(({ favourites }) => favourites).map(({ unitId }) => unitId);
 }
 
-interface FirstUnitInvitationProps {
+interface FirstUnitPromptProps {
   onBrowse: () => void;
   onSelect: (unitId: string) => void;
 }
 
-export function FirstUnitInvitation({ onBrowse, onSelect }: FirstUnitInvitationProps): ReactNode {
+export function FirstUnitPrompt({ onBrowse, onSelect }: FirstUnitPromptProps): ReactNode {
   const { t } = useTranslation('compare');
   const unitIds = useFavouriteIds().slice(0, MAX_SUGGESTION_COUNT);
   return (
@@ -38,7 +38,7 @@ export function FirstUnitInvitation({ onBrowse, onSelect }: FirstUnitInvitationP
 }
 
 /** Suggests favourites, then the unit's neighbours. */
-export function SecondUnitInvitation({
+export function SecondUnitPrompt({
   unitId,
   onSelect,
 }: {
@@ -50,7 +50,7 @@ export function SecondUnitInvitation({
   const unitIds = [...candidateIds].filter((id) => id !== unitId).slice(0, MAX_SUGGESTION_COUNT);
   return (
     <Card isPadded style={styles.card}>
-      <Text variant="row">{t('invitation')}</Text>
+      <Text variant="row">{t('secondUnitPrompt')}</Text>
       <SuggestedUnitChips unitIds={unitIds} onSelect={onSelect} />
     </Card>
   );
