@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { count, sha256 } from '../records/fields';
 import { SCHEMA_VERSION } from '../sqlite/schema';
-import { type Dataset, mapTables, type RecordOf, type TableName, tableSchemas } from '../tables';
+import { type Dataset, mapTables, type RecordOf, type TableName } from '../tables';
 
 export interface DatasetState {
   version: number;
@@ -43,12 +43,6 @@ export interface Delta {
 }
 
 export const deltaHeaderSchema = z.object({ schemaVersion: count, from: count, to: count, contentHash: sha256 });
-
-export const deltaSchema = deltaHeaderSchema.extend({
-  tables: z.object(
-    mapTables((table) => z.object({ changed: z.array(tableSchemas[table]), removed: z.array(z.string()) })),
-  ),
-}) as z.ZodType<Delta>;
 
 export function createSnapshot(dataset: Dataset, { version, contentHash }: DatasetState): Delta {
   const tables = mapTables((table) => ({ changed: dataset[table], removed: [] as string[] })) as TableChanges;
