@@ -13,6 +13,7 @@ export default defineConfig({
     env: loadEnv('test', import.meta.dirname, ['DATABASE_URL', 'CHROMIUM_PATH']),
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    maxConcurrency: 2,
     projects: [
       { extends: true, test: { name: 'node', include: ['{backend,dataset,dev,frontend}/**/*.test.ts'], exclude } },
       { extends: true, test: { name: 'e2e', include: ['e2e/**/*.test.ts'], exclude, fileParallelism: false } },

@@ -40,7 +40,7 @@ export const scenes: Scene[] = [
     route: '/provinces/16/history',
     prepare: (page) => page.getByRole('textbox').last().fill('01011990'),
   },
-  { name: 'history-empty', route: '/districts/1757/history' },
+  { name: 'history-empty', route: '/districts/1219/history' },
   { name: 'people', route: '/people' },
   { name: 'person', route: '/people/erol-ayyildiz', height: 1300 },
   { name: 'institutions', route: '/institutions' },

@@ -40,6 +40,8 @@ export function HeaderCard({
   const { formatUpperCase } = useFormatter();
   const [loadedCoverUrl, setLoadedCoverUrl] = useState<string | null>(null);
   const hasCover = coverUrl !== null && coverUrl === loadedCoverUrl;
+  // Beside artwork, larger text would break a long name inside the word.
+  const maxFontScale = artwork ? 1.1 : 1.3;
   return (
     <View style={styles.card}>
       <HeaderBackground accent={accent} />
@@ -49,13 +51,13 @@ export function HeaderCard({
         {leading}
         <View style={styles.texts}>
           {typeof overline === 'string' ? (
-            <Text variant="label" color={onDarkColors.secondaryText} maxFontSizeMultiplier={1.5}>
+            <Text variant="label" color={onDarkColors.secondaryText} maxFontSizeMultiplier={maxFontScale}>
               {formatUpperCase(overline)}
             </Text>
           ) : (
             overline
           )}
-          <Text variant={titleVariant} role="heading" color={onDarkColors.text}>
+          <Text variant={titleVariant} role="heading" color={onDarkColors.text} maxFontSizeMultiplier={maxFontScale}>
             {title}
           </Text>
           {subtitle ? (

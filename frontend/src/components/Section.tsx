@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: spacing.md,
   },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: spacing.md },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
   action: {
     minHeight: TOUCH_TARGET_SIZE,
     minWidth: TOUCH_TARGET_SIZE,

@@ -32,7 +32,7 @@ export function ModuleTile({ href, icon, accent, title, subtitle }: ModuleTilePr
       />
       <IconTile accent={accent} icon={icon} size={38} isSolid />
       <View style={styles.texts}>
-        <Text variant="row" maxFontSizeMultiplier={1.35}>
+        <Text variant="row" maxFontSizeMultiplier={1.25}>
           {title}
         </Text>
         <Text variant="caption" maxFontSizeMultiplier={1.35}>

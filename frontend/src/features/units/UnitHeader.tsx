@@ -35,7 +35,7 @@ export function UnitHeader({ unit, coverUrl }: { unit: Unit; coverUrl: string | 
   const { formatUnitName, formatRegion, formatNumber } = useFormatter();
   const name = formatUnitName(unit);
   const isShortName = name.length <= SHORT_NAME_MAX_LENGTH;
-  const shapeWidth = Math.min(150, (useWindowDimensions().width - 200) * (isShortName ? 0.66 : 0.48));
+  const shapeWidth = Math.min(150, (useWindowDimensions().width - 200) * (isShortName ? 0.62 : 0.4));
   const isProvince = unit.type === 'province';
   return (
     <HeaderCard
