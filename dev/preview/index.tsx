@@ -16,6 +16,8 @@ import { previewPush } from './services/push';
 const services: Services = {
   api: previewApi,
   assets: previewAssets,
+  // A browser has no hardware back button.
+  backButton: { subscribe: () => () => undefined },
   baseMap: previewBaseMap,
   databaseStorage: previewDatabaseStorage,
   fileCache: previewFileCache,

@@ -12,6 +12,7 @@ import { useLayoutEffect } from 'react';
 import { Dimensions } from 'react-native';
 
 import { openDataset } from '@/database/openDataset';
+import { deviceBackButton } from '@/services/device/backButton';
 import { type Services, ServicesContext } from '@/services/services';
 import { useFavourites } from '@/state/favourites';
 import { type Settings, useSettings } from '@/state/settings';
@@ -95,6 +96,7 @@ export async function renderApp(url: string, options: RenderOptions = {}) {
   const services = {
     api: createNodeApi(null),
     assets: { readText: async (relativePath: string) => readAsset(relativePath) },
+    backButton: deviceBackButton,
     baseMap: createFakeBaseMap(),
     databaseStorage: createFileStorage(mkdtempSync(path.join(temporaryDirectory, 'app-')), bundle),
     fileCache: createFakeFileCache(),

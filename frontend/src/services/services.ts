@@ -13,6 +13,11 @@ export interface AssetService {
   readText(relativePath: string): Promise<string>;
 }
 
+export interface BackButtonService {
+  /** `onPress` returns true when it has handled Android's back action. Returns the function that unsubscribes. */
+  subscribe(onPress: () => boolean): () => void;
+}
+
 export interface NetworkService {
   isOnline: () => boolean;
   /** Returns the function that unsubscribes. */
@@ -33,6 +38,7 @@ export interface SystemThemeService {
 export interface Services {
   api: ApiService;
   assets: AssetService;
+  backButton: BackButtonService;
   baseMap: BaseMapService;
   databaseStorage: DatabaseStorage;
   fileCache: FileCacheService;

@@ -1,7 +1,6 @@
 import type { UnitGeometry } from '@salname/dataset/geometry/unitGeometry';
 import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { type Dispatch, useCallback, useEffect, useReducer, useState } from 'react';
-import { BackHandler } from 'react-native';
 
 import { useGeometryLoader } from '@/hooks/useGeometry';
 import { useServices } from '@/services/services';
@@ -34,15 +33,17 @@ function useUnitParameter(dispatch: Dispatch<MapAction>): void {
 }
 
 function useBackAction(state: MapState, provinceId: string | null, dispatch: Dispatch<MapAction>): void {
+  const { backButton } = useServices();
   useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        const action = getBackAction(state, provinceId);
-        if (action) dispatch(action);
-        return action !== null;
-      });
-      return () => subscription.remove();
-    }, [dispatch, provinceId, state]),
+    useCallback(
+      () =>
+        backButton.subscribe(() => {
+          const action = getBackAction(state, provinceId);
+          if (action) dispatch(action);
+          return action !== null;
+        }),
+      [backButton, dispatch, provinceId, state],
+    ),
   );
 }
 

@@ -3,6 +3,7 @@ import { Appearance } from 'react-native';
 import type { Services } from '../services';
 import { deviceApi } from './api';
 import { deviceAssets } from './assets';
+import { deviceBackButton } from './backButton';
 import { deviceBaseMap } from './baseMap';
 import { deviceDatabaseStorage } from './databaseStorage';
 import { deviceFileCache } from './fileCache';
@@ -15,6 +16,7 @@ import { deviceSharing } from './sharing';
 export const deviceServices: Omit<Services, 'push'> = {
   api: deviceApi,
   assets: deviceAssets,
+  backButton: deviceBackButton,
   baseMap: deviceBaseMap,
   databaseStorage: deviceDatabaseStorage,
   fileCache: deviceFileCache,
