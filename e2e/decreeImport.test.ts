@@ -20,16 +20,26 @@ async function runCommand(...editorArguments: string[]) {
   if (exitCode !== 0) throw new Error(`${editorArguments[0]} exited with ${exitCode}: ${stderr}`);
 }
 
+/** Navigation is asynchronous, so this returns only once the control's screen has given way to the next. */
+async function leaveScreen(control) {
+  const previousUrl = page.url();
+  const element = await control.elementHandle();
+  await element.click();
+  await element.waitForElementState('hidden');
+  await page.waitForURL((url) => url.href !== previousUrl);
+}
+
 /** Navigates without a reload, so that a screen with a stale cache fails its test. */
 async function openTab(name: string) {
   const backButton = page.getByRole('button', { name: 'Geri', exact: true });
   const tab = page.getByRole('tab', { name, exact: true });
   await backButton.or(tab).first().waitFor();
   while (!(await tab.isVisible())) {
-    await backButton.last().click();
+    await leaveScreen(backButton.last());
     await backButton.or(tab).first().waitFor();
   }
   await tab.click();
+  await page.getByRole('tab', { name, exact: true, selected: true }).waitFor();
 }
 
 function getLink(name: RegExp) {
@@ -38,7 +48,7 @@ function getLink(name: RegExp) {
 
 async function openDecree() {
   await openTab('Keşfet');
-  await getLink(/Karar 2030\/1/).click();
+  await leaveScreen(getLink(/Karar 2030\/1/));
 }
 
 beforeAll(async () => {
@@ -82,19 +92,19 @@ describe('after a decree is imported, published and synced', () => {
 
   test('the profile shows the new posting as current', async () => {
     await openDecree();
-    await getLink(/Işıl Denemecioğlu/).click();
+    await leaveScreen(getLink(/Işıl Denemecioğlu/));
     expect(await getLink(/halen/).innerText()).toMatch(/Büyükorhan[^]*1 Şub 2030 – halen/);
   });
 
   test('the profile of a ministry official shows the decree row', async () => {
     await openDecree();
-    await getLink(/Bora Sınamacıgil/).click();
+    await leaveScreen(getLink(/Bora Sınamacıgil/));
     expect(await getLink(/Karar 2030\/1/).innerText()).toContain('Hukuk Hizmetleri Genel Müdürlüğü Daire Başkanı');
   });
 
   test('the unit shows the new holder', async () => {
     await openTab('Favoriler');
-    await getLink(/Büyükorhan/).click();
+    await leaveScreen(getLink(/Büyükorhan/));
     expect(await getLink(/Kaymakam · /).innerText()).toContain('Işıl Denemecioğlu');
   });
 
