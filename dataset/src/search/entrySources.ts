@@ -1,5 +1,4 @@
 import { INSTITUTION_TYPES } from '../records/institutions';
-import type { Delta } from '../sync/protocol';
 import type { TableName } from '../tables';
 import { getGroupIndex, type SearchGroup } from './groups';
 
@@ -7,6 +6,8 @@ export interface EntrySource {
   groups: SearchGroup[];
   /** The table whose records are the entries, under the same ids. */
   table: Exclude<TableName, 'population'>;
+  /** A table that `sql` reads, in which each record belongs to the one entry that `column` names. */
+  child?: { table: Exclude<TableName, 'population'>; column: string };
   /** The other tables that `sql` reads. */
   joinedTables: TableName[];
   /**
@@ -59,7 +60,8 @@ export const ENTRY_SOURCES: EntrySource[] = [
   {
     groups: ['people'],
     table: 'people',
-    joinedTables: ['postings', 'districts', 'provinces'],
+    child: { table: 'postings', column: 'personId' },
+    joinedTables: ['districts', 'provinces'],
     sql: `SELECT ${getGroupIndex('people')}, id,
         (SELECT coalesce(max(CASE title WHEN 'governor' THEN 3 WHEN 'district_governor' THEN 2 ELSE 1 END), 0)
           FROM postings WHERE personId = people.id AND endDate IS NULL),
@@ -105,10 +107,3 @@ export const ENTRY_SOURCES: EntrySource[] = [
       FROM news`,
   },
 ];
-
-/** A change in a joined table can reach any entry, as a renamed province reaches its districts. */
-export function listAffectedIds({ table, joinedTables }: EntrySource, { from, tables }: Delta): string[] | 'all' {
-  const isChanged = (name: TableName): boolean => tables[name].changed.length > 0 || tables[name].removed.length > 0;
-  if (from === 0 || joinedTables.some(isChanged)) return 'all';
-  return tables[table].changed.map(({ id }) => id).concat(tables[table].removed);
-}

@@ -32,18 +32,23 @@ function listNameVariants(group: SearchGroup, { codes, context }: EntryFields, n
     );
   }
   const variants = normalizeNames(codes);
-  const [title] = names;
+  const title = names[0];
   if (group === 'legislation' && title?.endsWith(LAW_TITLE_SUFFIX)) {
     variants.push(title.slice(0, -LAW_TITLE_SUFFIX.length));
   }
   return variants;
 }
 
+function appendNameKey(text: string, name: string): string {
+  return name.length <= MAX_KEYED_NAME_LENGTH ? `${text} ${createNameKey(name)}` : text;
+}
+
 export function createEntryText(group: SearchGroup, fields: EntryFields): EntryText {
-  const names = [normalizeSearchText(fields.name)].concat(normalizeNames(fields.aliases));
-  const keys = names
-    .concat(listNameVariants(group, fields, names))
-    .filter(({ length }) => length <= MAX_KEYED_NAME_LENGTH)
-    .map(createNameKey);
-  return { name: `${names.join(' ')} ${keys.join(' ')}`, context: normalizeSearchText(fields.context) };
+  const name = normalizeSearchText(fields.name);
+  const names = fields.aliases === '' ? [name] : [name, ...normalizeNames(fields.aliases)];
+  const keyedText = names.reduce(appendNameKey, names.join(' '));
+  return {
+    name: listNameVariants(group, fields, names).reduce(appendNameKey, keyedText),
+    context: normalizeSearchText(fields.context),
+  };
 }

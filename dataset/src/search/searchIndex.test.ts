@@ -63,6 +63,19 @@ it('drops a removed posting from its person and from office queries', async () =
   expect((await searchDataset(database, GOVERNOR.fullName)).groups[0]?.hits[0]?.details).toHaveProperty('postings', []);
 });
 
+it('drops a posting from its previous person when it moves to another', async () => {
+  const [person] = createPeople(1);
+  const postings = { changed: [{ ...GOVERNOR_POSTING, personId: person!.id }] };
+  const database = await openDatabase(SAMPLE_DATASET, { people: { changed: [person!] }, postings });
+  expect((await searchDataset(database, GOVERNOR.fullName)).groups[0]?.hits[0]?.details).toHaveProperty('postings', []);
+});
+
+it('shows the new details of a record whose name is unchanged', async () => {
+  const photoUrl = 'https://example.org/photo.jpg';
+  const database = await openDatabase(SAMPLE_DATASET, { people: { changed: [{ ...GOVERNOR, photoUrl }] } });
+  expect((await searchDataset(database, GOVERNOR.fullName)).groups[0]?.hits[0]?.details).toMatchObject({ photoUrl });
+});
+
 it('drops the records that a later snapshot lacks', async () => {
   const database = await openDatabase(SAMPLE_DATASET);
   const dataset = { ...SAMPLE_DATASET, people: [], postings: [] };
@@ -99,7 +112,7 @@ it('gives the results of a fresh snapshot after any sequence of deltas', async (
     fc.record({ fullName: name, id: fc.constantFrom(GOVERNOR.id, 'a', 'b', 'c') }).map((fields) => ({
       people: { changed: [{ ...GOVERNOR, ...fields }] },
     })),
-    fc.record({ personId: fc.constant(GOVERNOR.id), endDate: fc.constantFrom(null, '2025') }).map((fields) => ({
+    fc.record({ personId: fc.constantFrom(GOVERNOR.id, 'a'), endDate: fc.constantFrom(null, '2025') }).map((fields) => ({
       postings: { changed: [{ ...DISTRICT_POSTING, ...fields }] },
     })),
     fc.record({ title: name, isCore: fc.boolean(), duplicateOfId: fc.constantFrom(null, 'kanun-3') }).map((fields) => ({

@@ -1,13 +1,14 @@
 import type { SqlExecutor } from '../sqlite/database';
-import type { Delta } from '../sync/protocol';
 import { buildEntryKeySql, hashRecordId } from './entryKey';
-import { ENTRY_SOURCES, type EntrySource, listAffectedIds } from './entrySources';
+import type { EntryScope } from './entryScopes';
 import { createEntryText, type EntryFields } from './entryText';
 import { getGroupIndex, SEARCH_GROUPS, type SearchGroup } from './groups';
 import { addNewWords, removeUnusedWords, VOCABULARY_TABLES_SQL } from './vocabulary';
 
-const BATCH_ROW_COUNT = 500;
-const ENTRY_COLUMNS = 'groupIndex, id, priority, name, aliases, codes, context, details';
+const BATCH_ROW_COUNT = 1000;
+/** The columns that an entry's key and FTS text are derived from. */
+const INDEXED_COLUMNS = 'groupIndex, id, priority, name, aliases, codes, context';
+const ENTRY_COLUMNS = `${INDEXED_COLUMNS}, details`;
 const SOURCE_COLUMNS = `${ENTRY_COLUMNS}, searchName`;
 
 export const SEARCH_TABLES_SQL = `
@@ -38,7 +39,7 @@ interface PendingRow extends EntryFields {
 }
 
 /** Fills `pendingEntries` with what `source` selects now, and `staleEntries` with what the index holds for it. */
-async function collectEntries(transaction: SqlExecutor, source: EntrySource, ids: string[] | 'all'): Promise<void> {
+async function collectEntries(transaction: SqlExecutor, { source, ids }: EntryScope): Promise<void> {
   const buildScopeSql = (table: string): string =>
     ids === 'all' ? table : `json_each(?) AS affected CROSS JOIN ${table} ON ${table}.id = affected.value`;
   const parameters = ids === 'all' ? [] : [JSON.stringify(ids)];
@@ -54,32 +55,27 @@ async function collectEntries(transaction: SqlExecutor, source: EntrySource, ids
   );
 }
 
-/** An entry that is both stale and pending has not changed, and stays as it is. */
-async function skipUnchangedEntries(transaction: SqlExecutor): Promise<void> {
+/** An entry with the same key and text keeps its FTS row, and only takes the new `details`. */
+async function updateIndexedEntries(transaction: SqlExecutor): Promise<void> {
   await transaction.executeScript(`
-    CREATE TEMP TABLE unchangedEntries AS
-      SELECT entryKey, pendingEntries.rowid AS pendingRowid
-      FROM pendingEntries CROSS JOIN searchEntries USING (${ENTRY_COLUMNS});
-    DELETE FROM pendingEntries WHERE rowid IN (SELECT pendingRowid FROM unchangedEntries);
-    DELETE FROM staleEntries WHERE entryKey IN (SELECT entryKey FROM unchangedEntries);
-    DROP TABLE unchangedEntries;
+    CREATE TEMP TABLE indexedEntries AS
+      SELECT entryKey, pendingEntries.rowid AS pendingRowid, nullif(pendingEntries.details, searchEntries.details) AS newDetails
+      FROM pendingEntries CROSS JOIN searchEntries USING (${INDEXED_COLUMNS});
+    UPDATE searchEntries SET details = newDetails
+      FROM indexedEntries WHERE indexedEntries.entryKey = searchEntries.entryKey AND newDetails IS NOT NULL;
+    DELETE FROM pendingEntries WHERE rowid IN (SELECT pendingRowid FROM indexedEntries);
+    DELETE FROM staleEntries WHERE entryKey IN (SELECT entryKey FROM indexedEntries);
+    DROP TABLE indexedEntries;
   `);
 }
 
-/** False when every stale entry comes back with the same words, as a person does after a new posting. */
-async function canLoseWords(transaction: SqlExecutor): Promise<boolean> {
-  const rows = await transaction.query(
-    `SELECT name, aliases, context FROM searchEntries WHERE entryKey IN staleEntries
-      EXCEPT SELECT name, aliases, context FROM pendingEntries LIMIT 1`,
-  );
-  return rows.length > 0;
-}
-
-async function removeStaleEntries(transaction: SqlExecutor): Promise<void> {
+/** Returns whether any entry was removed. */
+async function removeStaleEntries(transaction: SqlExecutor): Promise<boolean> {
   await transaction.executeScript(`
     DELETE FROM searchText WHERE rowid IN staleEntries;
     DELETE FROM searchEntries WHERE entryKey IN staleEntries;
   `);
+  return (await transaction.query('SELECT 1 FROM staleEntries LIMIT 1')).length > 0;
 }
 
 async function readPendingRows(transaction: SqlExecutor, afterRowid: number): Promise<PendingRow[]> {
@@ -133,13 +129,10 @@ async function insertPendingEntries(transaction: SqlExecutor): Promise<void> {
 }
 
 /**
- * Brings the search index in line with the rows, after `delta` has been written to them. SQLite
+ * Brings the search index in line with the rows, after a delta has been written to them. SQLite
  * compares the affected entries with their sources, and only those that differ are normalized again.
  */
-export async function updateSearchIndex(transaction: SqlExecutor, delta: Delta): Promise<void> {
-  const scopes = ENTRY_SOURCES.map((source) => ({ source, ids: listAffectedIds(source, delta) })).filter(
-    ({ ids }) => ids === 'all' || ids.length > 0,
-  );
+export async function updateSearchIndex(transaction: SqlExecutor, scopes: EntryScope[]): Promise<void> {
   if (scopes.length === 0) return;
 
   await transaction.executeScript(`
@@ -147,14 +140,17 @@ export async function updateSearchIndex(transaction: SqlExecutor, delta: Delta):
     CREATE TEMP TABLE pendingEntries (${SOURCE_COLUMNS});
     CREATE TEMP TABLE pendingTexts (pendingRowid INTEGER PRIMARY KEY, entryKey INTEGER, nameText, contextText);
   `);
-  for (const { source, ids } of scopes) await collectEntries(transaction, source, ids);
-  await skipUnchangedEntries(transaction);
-  const shouldPruneWords = await canLoseWords(transaction);
-  await removeStaleEntries(transaction);
+  for (const scope of scopes) await collectEntries(transaction, scope);
+  await updateIndexedEntries(transaction);
+  const hasRemovedEntries = await removeStaleEntries(transaction);
   await normalizePendingEntries(transaction);
   await insertPendingEntries(transaction);
-  if (delta.from === 0) await transaction.query("INSERT INTO searchText (searchText) VALUES ('optimize')");
-  if (shouldPruneWords) await removeUnusedWords(transaction);
+  if (hasRemovedEntries) await removeUnusedWords(transaction);
   await addNewWords(transaction);
   await transaction.executeScript('DROP TABLE staleEntries; DROP TABLE pendingEntries; DROP TABLE pendingTexts;');
+}
+
+/** Merges the FTS segments into one, which rewrites the whole index. */
+export async function optimizeSearchIndex(transaction: SqlExecutor): Promise<void> {
+  await transaction.query("INSERT INTO searchText (searchText) VALUES ('optimize')");
 }

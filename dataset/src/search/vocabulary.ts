@@ -32,7 +32,9 @@ export const VOCABULARY_TABLES_SQL = `
 const INDEXED_WORDS_SQL = "SELECT term FROM searchTextTerms WHERE term >= 'a' AND length(term) >= 4";
 
 export async function addNewWords(transaction: SqlExecutor): Promise<void> {
-  await transaction.query(`INSERT INTO searchWords ${INDEXED_WORDS_SQL} AND term NOT IN searchWords`);
+  await transaction.query(
+    `INSERT INTO searchWords ${INDEXED_WORDS_SQL} EXCEPT SELECT word FROM searchWords ORDER BY 1`,
+  );
 }
 
 export async function removeUnusedWords(transaction: SqlExecutor): Promise<void> {

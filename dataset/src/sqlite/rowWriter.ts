@@ -1,4 +1,5 @@
-import { updateSearchIndex } from '../search/searchIndex';
+import { readEntryScopes } from '../search/entryScopes';
+import { optimizeSearchIndex, updateSearchIndex } from '../search/searchIndex';
 import type { Delta } from '../sync/protocol';
 import { type AnyRecord, getKeyColumns, splitRecordKey, TABLE_NAMES, tableColumns, type TableName } from '../tables';
 import { normalizeSearchText } from '../text/normalize';
@@ -6,7 +7,7 @@ import { createSortKey } from '../text/sortKey';
 import type { SqlExecutor } from './database';
 import { NAME_COLUMNS } from './schema';
 
-const BATCH_ROW_COUNT = 500;
+const BATCH_ROW_COUNT = 1000;
 
 function encodeRecords(table: TableName, records: AnyRecord[]): unknown[][] {
   const columnNames = tableColumns[table].map(({ name }) => name);
@@ -46,11 +47,13 @@ async function removeRecords(transaction: SqlExecutor, table: TableName, keys: s
 
 /** Writes rows, search entries and the version. The bundle builder and sync both call it. */
 export async function writeDelta(transaction: SqlExecutor, delta: Delta): Promise<void> {
+  const entryScopes = await readEntryScopes(transaction, delta);
   for (const table of TABLE_NAMES) {
     if (delta.from === 0) await transaction.query(`DELETE FROM ${table}`);
     await removeRecords(transaction, table, delta.tables[table].removed);
     await writeRecords(transaction, table, delta.tables[table].changed);
   }
-  await updateSearchIndex(transaction, delta);
+  await updateSearchIndex(transaction, entryScopes);
+  if (delta.from === 0) await optimizeSearchIndex(transaction);
   await transaction.query('INSERT OR REPLACE INTO datasetState VALUES (1, ?, ?)', [delta.to, delta.contentHash]);
 }

@@ -39,18 +39,23 @@ async function validateRecords(
   yieldIfDue: () => Promise<void>,
 ): Promise<void> {
   if (records.length === 0) return;
-  const recordSchema = z.compile<z.ZodType>(tableSchemas[table]);
+  const batchSchema = z.compile(z.array(tableSchemas[table]));
   const keys = new Set(removedKeys);
-  for (let index = 0; index < records.length; index++) {
-    if (index % BATCH_ROW_COUNT === 0) await yieldIfDue();
-    const record = records[index];
-    if (!recordSchema.validate(record)) {
-      const { error } = recordSchema.safeParse(record);
-      throw new InvalidPayloadError(`${table}.changed[${index}]: ${error && z.prettifyError(error)}`);
+  for (let offset = 0; offset < records.length; offset += BATCH_ROW_COUNT) {
+    await yieldIfDue();
+    const batch = records.slice(offset, offset + BATCH_ROW_COUNT);
+    if (!batchSchema.validate(batch)) {
+      const errors = batch.map((record) => tableSchemas[table].safeParse(record).error);
+      const index = errors.findIndex(Boolean);
+      throw new InvalidPayloadError(
+        `${table}.changed[${offset + index}]: ${z.prettifyError(errors[index] as z.ZodError)}`,
+      );
     }
-    const key = getRecordKey(table, record as AnyRecord);
-    if (keys.has(key)) throw new InvalidPayloadError(`${table}.changed[${index}]: duplicate key ${key}`);
-    keys.add(key);
+    batch.forEach((record, index) => {
+      const key = getRecordKey(table, record as AnyRecord);
+      if (keys.has(key)) throw new InvalidPayloadError(`${table}.changed[${offset + index}]: duplicate key ${key}`);
+      keys.add(key);
+    });
   }
 }
 

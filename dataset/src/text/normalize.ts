@@ -6,11 +6,13 @@ const NORMALIZED_TEXT_PATTERN = /^(?:[a-z0-9]+(?: [a-z0-9]+)*)?$/;
  */
 export function normalizeSearchText(text: string): string {
   if (NORMALIZED_TEXT_PATTERN.test(text)) return text;
-  return text
+  const foldedText = text
     .normalize('NFD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/ı/g, 'i')
+    .replace(/ı/g, 'i');
+  if (NORMALIZED_TEXT_PATTERN.test(foldedText)) return foldedText;
+  return foldedText
     .replace(/([a-z0-9])['’‘ʼ`´][a-z]*/g, '$1')
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();

@@ -27,7 +27,7 @@ import { getSyncFailure } from './syncFailure';
 
 const DELTA = createDelta(40, 41, {
   districts: { changed: [{ ...GEREDE, name: 'Yenigerede' }] },
-  people: { changed: createPeople(600) },
+  people: { changed: createPeople(1100) },
   postings: { changed: [{ ...GOVERNOR_POSTING, endDate: '2026-11-25' }], removed: [DISTRICT_POSTING.id] },
 });
 const DELTA_BYTES = Buffer.from(JSON.stringify(DELTA));
