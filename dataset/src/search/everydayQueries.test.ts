@@ -28,6 +28,7 @@ describe.each(
       ['population of izmir', 'İzmir'],
       ['plaka 34', 'İstanbul'],
       ['34 istanbul', 'İstanbul'],
+      ['34 pendik', 'Pendik'],
       ['Bolu ili Gerede ilçesi', 'Gerede'],
     ],
     'a question about former holders': [

@@ -5,3 +5,8 @@
 export function createNameKey(normalizedName: string): string {
   return `_${normalizedName.replace(/(\d) (?=\d)/g, '$1_').replaceAll(' ', '')}`;
 }
+
+/** The key of two names in a row. The arguments are SQL expressions that give their keys. */
+export function buildJoinedNameKeySql(firstKey: string, secondKey: string): string {
+  return `${firstKey} || substr(${secondKey}, 2)`;
+}

@@ -57,6 +57,16 @@ it('finds a district by the new name of its province', async () => {
   expect(await findIds(database, 'yeniil gerede')).toEqual([GEREDE.id]);
 });
 
+it('finds an institution by a new alias of its province', async () => {
+  const database = await openDatabase(SAMPLE_DATASET, { provinces: { changed: [{ ...BOLU, aliases: ['Takmaad'] }] } });
+  expect(await findIds(database, 'takmaad')).toContain(SAMPLE_DATASET.institutions[0]!.id);
+});
+
+it('shows the new population of a unit whose name is unchanged', async () => {
+  const database = await openDatabase(SAMPLE_DATASET, { districts: { changed: [{ ...GEREDE, population: 7 }] } });
+  expect((await searchDataset(database, 'gerede')).groups[0]?.hits[0]?.details).toMatchObject({ population: 7 });
+});
+
 it('drops a removed posting from its person and from office queries', async () => {
   const database = await openDatabase(SAMPLE_DATASET, { postings: { removed: [GOVERNOR_POSTING.id] } });
   expect(await findIds(database, 'bolu valisi')).toEqual([BOLU.id]);
@@ -112,9 +122,11 @@ it('gives the results of a fresh snapshot after any sequence of deltas', async (
     fc.record({ fullName: name, id: fc.constantFrom(GOVERNOR.id, 'a', 'b', 'c') }).map((fields) => ({
       people: { changed: [{ ...GOVERNOR, ...fields }] },
     })),
-    fc.record({ personId: fc.constantFrom(GOVERNOR.id, 'a'), endDate: fc.constantFrom(null, '2025') }).map((fields) => ({
-      postings: { changed: [{ ...DISTRICT_POSTING, ...fields }] },
-    })),
+    fc
+      .record({ personId: fc.constantFrom(GOVERNOR.id, 'a'), endDate: fc.constantFrom(null, '2025') })
+      .map((fields) => ({
+        postings: { changed: [{ ...DISTRICT_POSTING, ...fields }] },
+      })),
     fc.record({ title: name, isCore: fc.boolean(), duplicateOfId: fc.constantFrom(null, 'kanun-3') }).map((fields) => ({
       documents: { changed: [{ ...SAMPLE_DATASET.documents[0]!, ...fields }] },
     })),

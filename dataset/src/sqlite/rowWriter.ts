@@ -1,23 +1,22 @@
 import { readEntryScopes } from '../search/entryScopes';
+import { createSearchValues, isSearchableTable } from '../search/searchColumns';
 import { optimizeSearchIndex, updateSearchIndex } from '../search/searchIndex';
 import type { Delta } from '../sync/protocol';
 import { type AnyRecord, getKeyColumns, splitRecordKey, TABLE_NAMES, tableColumns, type TableName } from '../tables';
-import { normalizeSearchText } from '../text/normalize';
 import { createSortKey } from '../text/sortKey';
 import type { SqlExecutor } from './database';
-import { NAME_COLUMNS } from './schema';
+import { listDerivedColumnDefinitions, SORTED_COLUMNS } from './schema';
 
-const BATCH_ROW_COUNT = 1000;
+const BATCH_ROW_COUNT = 2000;
 
 function encodeRecords(table: TableName, records: AnyRecord[]): unknown[][] {
   const columnNames = tableColumns[table].map(({ name }) => name);
-  const nameColumn = NAME_COLUMNS[table];
+  const sortedColumn = SORTED_COLUMNS[table];
+  const isSearchable = isSearchableTable(table);
   return records.map((record) => {
     const values = columnNames.map((columnName) => record[columnName]);
-    if (nameColumn) {
-      const name = record[nameColumn] as string;
-      values.push(createSortKey(name), normalizeSearchText(name));
-    }
+    if (sortedColumn) values.push(createSortKey(record[sortedColumn] as string));
+    if (isSearchable) values.push(...createSearchValues(table, record));
     return values;
   });
 }
@@ -28,7 +27,7 @@ function buildValueList(columnCount: number): string {
 
 /** Each batch is one JSON parameter, so it crosses the native bridge once. */
 async function writeRecords(transaction: SqlExecutor, table: TableName, records: AnyRecord[]): Promise<void> {
-  const columnCount = tableColumns[table].length + (NAME_COLUMNS[table] ? 2 : 0);
+  const columnCount = tableColumns[table].length + listDerivedColumnDefinitions(table).length;
   const sql = `INSERT OR REPLACE INTO ${table} SELECT ${buildValueList(columnCount)} FROM jsonb_each(?)`;
   for (let offset = 0; offset < records.length; offset += BATCH_ROW_COUNT) {
     const rows = encodeRecords(table, records.slice(offset, offset + BATCH_ROW_COUNT));

@@ -1,9 +1,10 @@
+import { isSearchableTable, SEARCH_COLUMN_DEFINITIONS } from '../search/searchColumns';
 import { SEARCH_TABLES_SQL } from '../search/searchIndex';
 import { type Column, getKeyColumns, TABLE_NAMES, tableColumns, type TableName } from '../tables';
 import type { Migration } from './migrate';
 
-/** Tables that store `sortKey` and `filterText`, with the column that both are derived from. */
-export const NAME_COLUMNS: Partial<Record<TableName, string>> = {
+/** Tables that store `sortKey`, with the column that it is derived from. */
+export const SORTED_COLUMNS: Partial<Record<TableName, string>> = {
   provinces: 'name',
   districts: 'name',
   people: 'fullName',
@@ -12,12 +13,19 @@ export const NAME_COLUMNS: Partial<Record<TableName, string>> = {
 
 const SQL_TYPES: Record<Column['kind'], string> = { text: 'TEXT', number: 'NUMERIC', boolean: 'INTEGER', list: 'TEXT' };
 
+/** The columns that follow a record's own, and that the row writer computes. */
+export function listDerivedColumnDefinitions(table: TableName): string[] {
+  return [
+    ...(SORTED_COLUMNS[table] ? ['sortKey TEXT NOT NULL'] : []),
+    ...(isSearchableTable(table) ? SEARCH_COLUMN_DEFINITIONS : []),
+  ];
+}
+
 function buildTableSql(table: TableName): string {
   const definitions = tableColumns[table].map(
     ({ name, kind, isNullable }) => `${name} ${SQL_TYPES[kind]}${isNullable ? '' : ' NOT NULL'}`,
   );
-  if (NAME_COLUMNS[table]) definitions.push('sortKey TEXT NOT NULL', 'filterText TEXT NOT NULL');
-  definitions.push(`PRIMARY KEY (${getKeyColumns(table).join(', ')})`);
+  definitions.push(...listDerivedColumnDefinitions(table), `PRIMARY KEY (${getKeyColumns(table).join(', ')})`);
   return `CREATE TABLE ${table} (${definitions.join(', ')})${table === 'population' ? ' WITHOUT ROWID' : ''};`;
 }
 

@@ -1,4 +1,7 @@
+import { writeDelta } from '@salname/dataset/sqlite/rowWriter';
+
 import { openBundledDatabase } from '../../../dev/testing/databases';
+import { createDelta } from '../../../dev/testing/syncFixtures';
 import { getUnitOffice, listPersonPostings } from './postings';
 import { getUnit, listUnits } from './units';
 
@@ -13,7 +16,8 @@ async function getOffice(unitId) {
 }
 
 async function addCurrentGovernorOfBursa(startDate) {
-  await database.query("INSERT INTO people VALUES ('deneme-kisi', 'Deneme Kişi', NULL, '', '')");
+  const people = { changed: [{ id: 'deneme-kisi', fullName: 'Deneme Kişi', photoUrl: null }] };
+  await writeDelta(database, createDelta(1, 1, { people }));
   await database.query(
     "INSERT INTO postings VALUES ('fixture', 'deneme-kisi', 'governor', 'province', '16', ?, NULL, NULL, 'rg-2026-398')",
     [startDate],

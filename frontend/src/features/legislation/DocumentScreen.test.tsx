@@ -1,5 +1,6 @@
 import type { LegalDocument } from '@salname/dataset/records/documents';
 import type { Database } from '@salname/dataset/sqlite/database';
+import { writeDelta } from '@salname/dataset/sqlite/rowWriter';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
@@ -9,6 +10,7 @@ import { useSettings } from '@/state/settings';
 import { createFictionalLaw, FICTIONAL_LAW_TEXT } from '../../../../dev/testing/fictionalLaw';
 import { createNodeApi } from '../../../../dev/testing/nodeApi';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { createDelta } from '../../../../dev/testing/syncFixtures';
 import { useTextSize } from './reader/textSize';
 import { useBulkDownloadState } from './useBulkDownload';
 
@@ -23,9 +25,7 @@ beforeEach(() => {
 });
 
 function insertDocument(database: Database, document: LegalDocument) {
-  const columns = Object.keys(document);
-  const values = Object.values(document).map((value) => (typeof value === 'boolean' ? Number(value) : value));
-  return database.query(`INSERT INTO documents (${columns}) VALUES (${columns.map(() => '?')})`, values);
+  return writeDelta(database, createDelta(1, 1, { documents: { changed: [document] } }));
 }
 
 /** Launches the app with the fictional law in its dataset. `server.text` is the body that a download receives. */

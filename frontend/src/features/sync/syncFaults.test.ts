@@ -27,7 +27,7 @@ import { getSyncFailure } from './syncFailure';
 
 const DELTA = createDelta(40, 41, {
   districts: { changed: [{ ...GEREDE, name: 'Yenigerede' }] },
-  people: { changed: createPeople(1100) },
+  people: { changed: createPeople(2100) },
   postings: { changed: [{ ...GOVERNOR_POSTING, endDate: '2026-11-25' }], removed: [DISTRICT_POSTING.id] },
 });
 const DELTA_BYTES = Buffer.from(JSON.stringify(DELTA));
@@ -192,7 +192,7 @@ test('sync fault 10: a search during the apply sees the complete new data', asyn
       return work(transaction);
     });
   await syncDataset(cleanApi, { ...database, runTransaction });
-  expect((await search)?.groups).toMatchObject([{ group: 'people', totalCount: 600 }]);
+  expect((await search)?.groups).toMatchObject([{ group: 'people', totalCount: 2100 }]);
 });
 
 test('a sync reports its phases in order', async () => {
