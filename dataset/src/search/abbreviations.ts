@@ -28,7 +28,19 @@ const EXPANSIONS: Record<string, string> = {
 
 const ABBREVIATION_PATTERN = new RegExp(`\\b(?:${Object.keys(EXPANSIONS).join('|')})\\b`, 'g');
 
+/** A title ends in `Kanunu`, and a court decision's title has `E: 2026/9, K: 2026/197`. */
+const REWRITE_RULES: [pattern: RegExp, replacement: string][] = [
+  [/([a-z]) (?:kanun|yasa)$/, '$1 kanunu'],
+  [/^(\d{4} \d+) (?:e|esas) (\d{4} \d+) (?:k|karar)$/, 'e $1 k $2'],
+  [/^(\d{4} \d+) (?:e|esas)(?: sayili| no)?$/, 'e $1'],
+  [/^(\d{4} \d+) (?:k|karar)(?: sayili| no)?$/, 'k $1'],
+  [/\b(?:(e)sas|(k)arar)(?: no| sayisi)? (?=\d{4} \d)/g, '$1$2 '],
+];
+
 /** `tck 125` gives `turk ceza kanunu 125`. */
 export function expandAbbreviations(text: string): string {
-  return text.replace(ABBREVIATION_PATTERN, (abbreviation) => EXPANSIONS[abbreviation] ?? abbreviation);
+  return REWRITE_RULES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text.replace(ABBREVIATION_PATTERN, (abbreviation) => EXPANSIONS[abbreviation] ?? abbreviation),
+  );
 }

@@ -16,6 +16,8 @@ describe.each(
       ['trabzondan', 'Trabzon'],
       ['ankara valilik', 'Ankara Valiliği'],
       ['özel idare kanunu', 'İl Özel İdaresi Kanunu'],
+      ['il idare kanunu', 'İl İdaresi Kanunu'],
+      ['köy kanun', 'Köy Kanunu'],
     ],
     'an unfinished word with a typo': [
       ['diyrab', 'Diyarbakır'],
@@ -89,6 +91,24 @@ it('links to an article of an abbreviated law', async () => {
 
 it('finds a circular by its noun and number', async () => {
   expect(await findFirstHit('genelge 2026/15')).toMatchObject({ details: { category: 'circular', number: '2026/15' } });
+});
+
+it.each(['2026/9 esas', 'Esas No: 2026/9', '2026/197 karar', '2026/9 E., 2026/197 K.'])(
+  '%s finds the court decision',
+  async (query) => expect(await findFirstHit(query)).toMatchObject({ details: { number: 'E: 2026/9, K: 2026/197' } }),
+);
+
+it('finds news by a word of its summary alone', async () => {
+  expect((await findFirstHit('çevrim içi'))?.group).toBe('news');
+});
+
+it('reads a single letter as an initial in a name', async () => {
+  const { id, name } = (await findFirstHit('istanbul valisi'))!;
+  expect((await findFirstHit(name.replace(/^(.)\S+/, '$1.')))?.id).toBe(id);
+});
+
+it('does not read a single letter as a prefix in a title', async () => {
+  expect((await searchDataset(database, 'e-devlet')).groups).toEqual([]);
 });
 
 it('puts a law above its newer regulation', async () => {

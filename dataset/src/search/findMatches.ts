@@ -2,13 +2,20 @@ import type { SqlExecutor } from '../sqlite/database';
 import { buildGroupRangeSql } from './entryKey';
 import { type ArticleReference, type GroupResult, SEARCH_GROUPS, type SearchGroup, type SearchHit } from './groups';
 import type { Interpretation } from './interpretQuery';
-import { buildStemExpressions, buildTierExpressions, MATCH_TIERS, type TierExpressions } from './matchTiers';
+import {
+  buildStemExpressions,
+  buildTierExpressions,
+  MATCH_TIERS,
+  type MatchTier,
+  type TierExpressions,
+} from './matchTiers';
 import { createNameKey } from './nameKey';
 import type { Corrections } from './vocabulary';
 
 /** One FTS expression to run in some groups. Its matches all share a rank. */
 interface Probe {
   rank: number;
+  tier: MatchTier;
   expression: string;
   groups: readonly SearchGroup[];
   reference?: ArticleReference;
@@ -28,7 +35,7 @@ const MATCHES_SQL = `
   WITH totals AS MATERIALIZED (
     SELECT key AS groupIndex, value -> 'probes' AS probes,
       (SELECT count(*) FROM searchText(value ->> 'anyTier') WHERE ${buildGroupRangeSql('key')}) AS totalCount
-    FROM json_each(?)
+    FROM json_each(?) WHERE value ->> 'anyTier' != ''
   ), matches AS (
     SELECT totalCount, entryKey, min(probe.key + 0) AS probeIndex, entry.groupIndex, entry.id, name, details
     FROM totals CROSS JOIN json_each(probes) AS probe CROSS JOIN searchEntries AS entry
@@ -58,7 +65,8 @@ export async function findMatches(
   MATCH_TIERS.forEach((tier, tierIndex) => {
     readings.forEach(({ byTier, groups, reference }, readingIndex) => {
       const expression = byTier[tier];
-      if (expression) probes.push({ rank: tierIndex * readings.length + readingIndex, expression, groups, reference });
+      if (expression)
+        probes.push({ rank: tierIndex * readings.length + readingIndex, tier, expression, groups, reference });
     });
   });
   const plans = SEARCH_GROUPS.map((group) => ({
@@ -78,8 +86,8 @@ export async function findMatches(
     const result = results.get(group) ?? { group, totalCount, hits: [] };
     results.set(group, result);
     if (result.hits.length === hitLimit) continue;
-    const { rank, reference } = probes[probeIndex] as Probe;
-    result.hits.push({ group, id, name, details: JSON.parse(details), rank, reference } as SearchHit);
+    const { rank, tier, reference } = probes[probeIndex] as Probe;
+    result.hits.push({ group, id, name, details: JSON.parse(details), rank, tier, reference } as SearchHit);
   }
   return [...results.values()];
 }

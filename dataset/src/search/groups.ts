@@ -1,6 +1,7 @@
 import type { LegalDocument } from '../records/documents';
 import type { InstitutionType } from '../records/institutions';
 import type { Posting } from '../records/people';
+import type { MatchTier } from './matchTiers';
 
 /** In the order that breaks a tie between groups. The index stores each group's position. */
 export const SEARCH_GROUPS = [
@@ -58,6 +59,7 @@ export type SearchHit<Groups extends SearchGroup = SearchGroup> = {
     details: DetailsByGroup[Group];
     /** Lower is better; comparable across groups. */
     rank: number;
+    tier: MatchTier;
     reference?: ArticleReference;
   };
 }[Groups];

@@ -25,6 +25,16 @@ function interpretUnitType(terms: string[]): Interpretation[] {
   );
 }
 
+function interpretOffice({ title, subjectTerms, canNamePerson }: OfficeQuery): Interpretation[] {
+  const groups: SearchGroup[] = canNamePerson ? [getUnitGroup(title), 'people'] : [getUnitGroup(title)];
+  const interpretations = [{ groups, terms: subjectTerms }, ...interpretUnitType(subjectTerms)];
+  // `kadikoy governor` asks about the district. `merkez valisi` is a title of its own.
+  if (title === 'governor' && !canNamePerson && subjectTerms.join() !== 'merkez') {
+    interpretations.push({ groups: ['districts'], terms: subjectTerms, matching: 'wholeName' });
+  }
+  return interpretations;
+}
+
 /**
  * `text` is `query`, normalized. The literal reading comes first and wins a tie: `2026/15` is a
  * circular before it is article 15 of law 2026.
@@ -35,11 +45,7 @@ export function interpretQuery(query: string, text: string, office: OfficeQuery 
   const expandedText = expandAbbreviations(text);
   const translation = translateEnglishTerms(expandedText) ?? expandedText;
   if (translation !== text) interpretations.push({ groups: SEARCH_GROUPS, terms: translation.split(' ') });
-  if (office) {
-    const { title, subjectTerms, isTitleFirst } = office;
-    const groups: SearchGroup[] = isTitleFirst ? [getUnitGroup(title), 'people'] : [getUnitGroup(title)];
-    interpretations.push({ groups, terms: subjectTerms }, ...interpretUnitType(subjectTerms));
-  }
+  if (office) interpretations.push(...interpretOffice(office));
   const citation = parseLegalCitation(expandedText);
   if (citation && citation.subject !== text) {
     const { subject, isNumber } = citation;
@@ -55,7 +61,14 @@ export function interpretQuery(query: string, text: string, office: OfficeQuery 
   return interpretations;
 }
 
+/** A single letter is read as a prefix only in a person's name, as an initial: `e devlet` is not `emekli devlet`. */
+function createStemmedInterpretation(reading: Interpretation): Interpretation {
+  const hasInitial = reading.terms.some((term) => /^[a-z]$/.test(term));
+  const groups = hasInitial ? reading.groups.filter((group) => group === 'people') : reading.groups;
+  return { ...reading, groups, matching: 'stems' };
+}
+
 export function addStemmedInterpretations(interpretations: Interpretation[]): Interpretation[] {
   const stemmable = interpretations.filter(({ matching }) => matching !== 'wholeName');
-  return [...interpretations, ...stemmable.map((reading) => ({ ...reading, matching: 'stems' as const }))];
+  return [...interpretations, ...stemmable.map(createStemmedInterpretation)];
 }

@@ -16,6 +16,7 @@ export const MATCH_TIERS = [
   'wholeNameTwoTypos',
   'stemName',
   'typo',
+  'stemPhrase',
   'stemPrefix',
   'stemContext',
 ] as const;
@@ -100,7 +101,8 @@ export function buildStemExpressions(terms: string[]): TierExpressions {
   const inflections = terms
     .map((term) => (/\d/.test(term) ? term : buildUnion([`${getStemPrefix(term)}*`, ...listStems(term)])))
     .join(' AND ');
+  const stemPhrase = `name : ^ ${terms.map((term) => (/\d/.test(term) ? term : `${getStemPrefix(term)}*`)).join(' + ')}`;
   const stemPrefix = `name : (${inflections})`;
   const stemContext = terms.length > 1 ? `(${inflections})` : undefined;
-  return { byTier: { stemPrefix, stemContext }, anyTier: stemContext ?? stemPrefix };
+  return { byTier: { stemPhrase, stemPrefix, stemContext }, anyTier: stemContext ?? stemPrefix };
 }

@@ -52,6 +52,15 @@ it.each(['pendik kaymakamı', 'istanbul pendik kaymakam', 'pendik ilçe kaymakam
   async (query) => expect(await findFirstNames(query)).toEqual(['İlke Deneme']),
 );
 
+it.each(['pendik governor', 'governor of pendik', 'pendik valisi'])(
+  '%s reads the governor of a district as its district governor',
+  async (query) => expect(await findFirstNames(query)).toEqual(['İlke Deneme']),
+);
+
+it('shows the district İzmit, not the governor of İzmir', async () => {
+  expect(await findFirstNames('izmit valisi')).toEqual(['İzmit']);
+});
+
 it.each(['urfa vali yardımcısı', 'urfa vali yar', 'deputy governors of urfa'])(
   '%s finds every deputy',
   async (query) => {
@@ -86,6 +95,26 @@ it('shows a district without a holder, not the holder of a similarly spelt one',
 
 it('finds a person by title and name', async () => {
   expect(await findFirstNames('vali deniz örnek')).toEqual(['Deniz Örnek']);
+});
+
+describe('a name with a unit', () => {
+  it.each([
+    ['deniz örnek urfa', 'Deniz Örnek'],
+    ['şanlı urfa deniz örnek', 'Deniz Örnek'],
+    ['ada örnek şanlıurfa', 'Ada Örnek'],
+    ['ilke deneme istanbul', 'İlke Deneme'],
+  ])('%s finds %s, who serves or served there', async (query, name) => {
+    expect(await findFirstNames(query)).toEqual([name]);
+  });
+
+  it('finds nobody in a unit where the person never served', async () => {
+    expect(await findFirstNames('deniz örnek bolu')).toBeUndefined();
+  });
+
+  it('shows the posting in that unit', async () => {
+    const [people] = (await searchDataset(database, 'ilke deneme tuzla')).groups;
+    expect(people?.hits[0]?.details).toMatchObject({ postings: [{ unit: { name: 'Tuzla' } }] });
+  });
 });
 
 it('ranks people of one surname by current office', async () => {

@@ -10,10 +10,10 @@ type HolderRow = Pick<Posting, 'id' | 'personId' | 'title' | 'unitId' | 'startDa
 };
 
 /** The hit keeps only the posting that was asked for. */
-function createHolderHit({ id: postingId, personId, name, details }: HolderRow, rank: number): SearchHit {
+function createHolderHit({ id: postingId, personId, name, details }: HolderRow, { rank, tier }: SearchHit): SearchHit {
   const { photoUrl, postings } = JSON.parse(details) as DetailsByGroup['people'];
   const heldPostings = postings.filter(({ id }) => id === postingId);
-  return { group: 'people', id: personId, name, details: { photoUrl, postings: heldPostings }, rank };
+  return { group: 'people', id: personId, name, details: { photoUrl, postings: heldPostings }, rank, tier };
 }
 
 async function readHolders(database: SqlExecutor, title: PostingTitle, units: SearchHit[]): Promise<SearchHit[]> {
@@ -24,10 +24,10 @@ async function readHolders(database: SqlExecutor, title: PostingTitle, units: Se
       ORDER BY personId`,
     [JSON.stringify(units.map(({ id }) => id)), title],
   );
-  const holders = units.flatMap(({ id: unitId, rank }) => {
-    const postings = rows.filter((row) => row.unitId === unitId);
+  const holders = units.flatMap((unit) => {
+    const postings = rows.filter((row) => row.unitId === unit.id);
     const holder = findCurrentHolder(postings);
-    return (holder ? [holder] : postings).map((posting) => createHolderHit(posting, rank));
+    return (holder ? [holder] : postings).map((posting) => createHolderHit(posting, unit));
   });
   // One person can act in a second district.
   return holders.filter((holder, index) => holders.findIndex(({ id }) => id === holder.id) === index);

@@ -5,8 +5,8 @@ export interface OfficeQuery {
   title: PostingTitle;
   /** The remaining terms, which name a unit. */
   subjectTerms: string[];
-  /** After a leading title, the subject can be a person instead. */
-  isTitleFirst: boolean;
+  /** Directly after a leading title, the subject can be a person instead. */
+  canNamePerson: boolean;
 }
 
 /** Longer phrases come first, since `governor` is part of `deputy governor`. */
@@ -53,15 +53,12 @@ export function parseOfficeQuery(text: string): OfficeQuery | null {
   for (const [title, phrase] of TITLE_PHRASES) {
     if (terms.length <= phrase.length) continue;
     if (endsWithPhrase(terms, phrase))
-      return { title, subjectTerms: terms.slice(0, -phrase.length), isTitleFirst: false };
+      return { title, subjectTerms: terms.slice(0, -phrase.length), canNamePerson: false };
     if (phrase.every((word, index) => isTitleWord(terms[index] ?? '', word))) {
       const subjectTerms = terms.slice(phrase.length);
       // Of is also a district.
-      return {
-        title,
-        subjectTerms: subjectTerms[0] === 'of' && subjectTerms[1] ? subjectTerms.slice(1) : subjectTerms,
-        isTitleFirst: true,
-      };
+      const hasPreposition = subjectTerms[0] === 'of' && subjectTerms.length > 1;
+      return { title, subjectTerms: subjectTerms.slice(hasPreposition ? 1 : 0), canNamePerson: !hasPreposition };
     }
   }
   return null;

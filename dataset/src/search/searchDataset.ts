@@ -7,6 +7,7 @@ import { addStemmedInterpretations, interpretQuery } from './interpretQuery';
 import { joinTerms } from './matchTiers';
 import { addOfficeHolders } from './officeHolders';
 import { parseOfficeQuery } from './officeQuery';
+import { findPeopleByUnit } from './peopleByUnit';
 import { simplifyQuery } from './simplifyQuery';
 import { getStemPrefix, listStems } from './stems';
 import { findCompletions, findCorrections } from './vocabulary';
@@ -80,9 +81,22 @@ async function runSearchPass(
   }
 
   const matches = await findMatches(database, interpretations, corrections, Math.max(hitLimit, OFFICE_UNIT_LIMIT));
-  const groups = await addOfficeHolders(database, office.title, matches);
+  const officeTitle =
+    office.title === 'governor' && matches[0]?.group === 'districts' ? 'district_governor' : office.title;
+  const groups = await addOfficeHolders(database, officeTitle, matches);
   const limitedGroups = groups.map((result) => ({ ...result, hits: result.hits.slice(0, hitLimit) }));
-  return { groups: limitedGroups, matchedTerms, officeTitle: office.title };
+  return { groups: limitedGroups, matchedTerms, officeTitle };
+}
+
+function isSummaryMatch({ group, hits }: GroupResult): boolean {
+  return (group === 'articles' || group === 'news') && (hits[0]?.tier === 'context' || hits[0]?.tier === 'typo');
+}
+
+/** News that only mentions the terms must not hide the record that they name in another inflection. */
+async function searchBeyondSummaries(database: SqlExecutor, query: string, hitLimit: number): Promise<SearchResults> {
+  const results = await runSearchPass(database, query, 'stems', hitLimit);
+  const otherGroups = results.groups.filter((result) => !isSummaryMatch(result));
+  return { ...results, groups: otherGroups.concat(results.groups.filter(isSummaryMatch)) };
 }
 
 /** A pass runs one statement, plus one for typos and one for an office holder. Any `query` is safe. */
@@ -91,11 +105,16 @@ export async function searchDataset(
   query: string,
   hitLimit = DEFAULT_HIT_LIMIT,
 ): Promise<SearchResults> {
-  if (normalizeQuery(query).length >= MIN_QUERY_LENGTH) {
-    for (const pass of SEARCH_PASSES) {
-      const results = await runSearchPass(database, query, pass, hitLimit);
-      if (results.groups.length > 0) return results;
-    }
+  const text = normalizeQuery(query);
+  if (text.length < MIN_QUERY_LENGTH) return { groups: [], matchedTerms: [] };
+
+  for (const pass of SEARCH_PASSES) {
+    const results = await runSearchPass(database, query, pass, hitLimit);
+    if (results.groups.length === 0) continue;
+    if (!results.groups.every(isSummaryMatch)) return results;
+    const widerResults = await searchBeyondSummaries(database, query, hitLimit);
+    return widerResults.groups.every(isSummaryMatch) ? results : widerResults;
   }
-  return { groups: [], matchedTerms: [] };
+  const terms = simplifyQuery(text).split(' ');
+  return { groups: await findPeopleByUnit(database, terms, hitLimit), matchedTerms: terms };
 }
