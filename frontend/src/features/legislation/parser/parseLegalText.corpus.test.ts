@@ -43,6 +43,15 @@ test('the corpus has 282 texts', () => {
   expect(corpus).toHaveLength(282);
 });
 
+test('the acts whose header names a supplementary gazette issue record it in gazetteNumber', () => {
+  const issuePattern = /Yayımlandığı Resmî Gazete\s*:\s*Tarih\s*:\s*\S+\s+Sayı\s*:\s*(\d+)\s+\(?Mükerrer/;
+  const acts = corpus.filter(({ text }) => issuePattern.test(text));
+  expect(acts).toHaveLength(7);
+  expect(acts.map(({ document }) => document.gazetteNumber)).toEqual(
+    acts.map(({ text }) => `${issuePattern.exec(text)?.[1]} Mükerrer`),
+  );
+});
+
 test.each(corpus)('$id keeps every character of its content', ({ text, sections }) => {
   expect(countCharacters(joinSections(sections))).toEqual(countCharacters(text));
 });

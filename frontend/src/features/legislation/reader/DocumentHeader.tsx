@@ -13,7 +13,7 @@ import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { spacing, TOUCH_TARGET_SIZE } from '@/lib/theme';
 
 import { formatDocumentKind, formatDocumentNumber, hasPdf } from '../documentLabels';
-import { formatCitation } from './citation';
+import { formatCitation, formatIssueNumber } from './citation';
 import { useCopyText } from './useQuotation';
 
 const MAX_LARGE_TITLE_LENGTH = 24;
@@ -21,7 +21,8 @@ const MAX_LARGE_TITLE_LENGTH = 24;
 export function DocumentHeader({ document }: { document: LegalDocument }): ReactNode {
   const { t } = useTranslation('legislation');
   const { formatDate } = useFormatter();
-  const { id, number, title, date, gazetteNumber } = document;
+  const { id, number, title, date } = document;
+  const issueNumber = formatIssueNumber(document);
   const dateText = date ? formatDate(date) : t('undated');
   return (
     <HeaderCard
@@ -31,7 +32,7 @@ export function DocumentHeader({ document }: { document: LegalDocument }): React
         .join(' · ')}
       title={title}
       titleVariant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
-      subtitle={gazetteNumber ? t('gazetteIssue', { date: dateText, number: gazetteNumber }) : dateText}
+      subtitle={issueNumber ? t('gazetteIssue', { date: dateText, number: issueNumber }) : dateText}
     >
       {hasPdf(document) && (
         <Button variant="onDark" icon="document-outline" label={t('openPdf')} href={`/documents/${id}/pdf`} />

@@ -23,8 +23,8 @@ function formatProvision({ label, origin }: SectionSummary, clause: string | nul
   return origin ? `${origin}, ${provision}` : provision;
 }
 
-/** A supplementary issue repeats the day's number. Only the official URL, as in `20261231M5-16.pdf`, tells it apart. */
-function formatIssueNumber({ gazetteNumber, sourceUrl, pdfUrl }: LegalDocument): string | null {
+/** A supplementary issue repeats the day's number. A gazette URL, as in `20261231M5-16.pdf`, tells it apart. */
+export function formatIssueNumber({ gazetteNumber, sourceUrl, pdfUrl }: LegalDocument): string | null {
   const supplementNumber = /\/\d{8}M(\d+)[-.]/.exec(`${sourceUrl} ${pdfUrl}`)?.[1];
   return gazetteNumber && supplementNumber ? `${gazetteNumber}, ${supplementNumber}. Mükerrer` : gazetteNumber;
 }
