@@ -2,7 +2,7 @@
  * An entry's rowid packs, from the high bits down, its group, its inverted priority and a hash of
  * its record id. FTS5 returns matches in rowid order, so a group is a rowid range and its best
  * matches are the first rows of that range: a search never sorts its matches. The hash makes the
- * order of ties independent of the order in which records arrived.
+ * order of ties independent of the order in which records arrived, unless two of their hashes collide.
  */
 const HASH_BIT_COUNT = 32;
 const PRIORITY_BIT_COUNT = 27;

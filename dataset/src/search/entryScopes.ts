@@ -5,58 +5,100 @@ import type { Delta } from '../sync/protocol';
 import type { AnyRecord, TableName } from '../tables';
 import { ENTRY_SOURCES, type EntrySource } from './entrySources';
 
-/** The entries of `source` that a delta can change. */
 export interface EntryScope {
   source: EntrySource;
   ids: string[] | 'all';
-  /** False when only child records changed, which give an entry none of its words. */
-  canLoseWords: boolean;
 }
 
-const BY_IDS_SQL = 'WHERE id IN (SELECT value FROM json_each(?))';
+/** The entries that a delta can change. No entry is in two scopes. */
+export interface EntryScopes {
+  /** Those whose own record is changed or removed. */
+  direct: EntryScope[];
+  /** Those that only show a changed posting or a renamed unit. */
+  related: EntryScope[];
+}
+
+const ID_LIST_SQL = '(SELECT value FROM json_each(?))';
 
 function listAffectedIds({ tables }: Delta, table: Exclude<TableName, 'population'>): string[] {
   return tables[table].changed.map(({ id }) => id).concat(tables[table].removed);
 }
 
-/** The entries that the affected child records belong to, before and after the delta. */
-async function readParentIds(transaction: SqlExecutor, delta: Delta, { child }: EntrySource): Promise<string[]> {
-  if (!child) return [];
-  const storedRows = await transaction.query<AnyRecord>(`SELECT ${child.column} FROM ${child.table} ${BY_IDS_SQL}`, [
-    JSON.stringify(listAffectedIds(delta, child.table)),
-  ]);
-  return storedRows.concat(delta.tables[child.table].changed).map((row) => row[child.column] as string);
+async function readIds(transaction: SqlExecutor, selectSql: string, filterIds: string[]): Promise<string[]> {
+  if (filterIds.length === 0) return [];
+  const rows = await transaction.query<{ id: string }>(`${selectSql} IN ${ID_LIST_SQL}`, [JSON.stringify(filterIds)]);
+  return rows.map(({ id }) => id);
 }
 
+/** All that an entry shows of another unit. */
 function serializeUnitNames(unit: Province | District): string {
   return JSON.stringify([unit.id, unit.name, unit.aliases, 'provinceId' in unit && unit.provinceId]);
 }
 
-/** False when the delta changes only the figures or covers of existing units. */
-async function changesUnitNames(transaction: SqlExecutor, delta: Delta): Promise<boolean> {
-  for (const table of ['provinces', 'districts'] as const) {
-    const { changed, removed } = delta.tables[table];
-    if (removed.length > 0) return true;
-    const ids = JSON.stringify(listAffectedIds(delta, table));
-    const storedNames = new Set((await readRecords(transaction, table, BY_IDS_SQL, [ids])).map(serializeUnitNames));
-    if (changed.some((unit) => !storedNames.has(serializeUnitNames(unit)))) return true;
-  }
-  return false;
+/** Includes added and removed units, and leaves out those with only new figures or a new cover. */
+async function readRenamedIds(
+  transaction: SqlExecutor,
+  delta: Delta,
+  table: 'provinces' | 'districts',
+): Promise<string[]> {
+  const { changed, removed } = delta.tables[table];
+  if (changed.length === 0) return removed;
+  const ids = JSON.stringify(changed.map(({ id }) => id));
+  const storedUnits = await readRecords(transaction, table, `WHERE id IN ${ID_LIST_SQL}`, [ids]);
+  const storedNames = new Set(storedUnits.map(serializeUnitNames));
+  return changed
+    .filter((unit) => !storedNames.has(serializeUnitNames(unit)))
+    .map(({ id }) => id)
+    .concat(removed);
 }
 
-/** Must run before the rows of `delta` are written. A renamed unit can reach any entry that shows a unit. */
-export async function readEntryScopes(transaction: SqlExecutor, delta: Delta): Promise<EntryScope[]> {
-  const hasNewUnitNames = await changesUnitNames(transaction, delta);
-  const scopes: EntryScope[] = [];
+/** A district is shown with its province, so it counts as renamed with it. */
+async function readRenamedUnitIds(transaction: SqlExecutor, delta: Delta): Promise<string[]> {
+  const provinceIds = await readRenamedIds(transaction, delta, 'provinces');
+  return provinceIds.concat(
+    await readRenamedIds(transaction, delta, 'districts'),
+    await readIds(transaction, 'SELECT id FROM districts WHERE provinceId', provinceIds),
+  );
+}
+
+/** The entries that the affected child records belong to, before and after the delta. */
+async function readParentIds(transaction: SqlExecutor, delta: Delta, { child }: EntrySource): Promise<string[]> {
+  if (!child) return [];
+  const { table, column } = child;
+  const changedRecords: AnyRecord[] = delta.tables[table].changed;
+  const previousIds = await readIds(
+    transaction,
+    `SELECT ${column} AS id FROM ${table} WHERE id`,
+    listAffectedIds(delta, table),
+  );
+  return previousIds.concat(changedRecords.map((record) => record[column] as string));
+}
+
+async function readIdsInUnits(
+  transaction: SqlExecutor,
+  { unitLink }: EntrySource,
+  unitIds: string[],
+): Promise<string[]> {
+  if (!unitLink) return [];
+  const { table, entryColumn, unitColumn } = unitLink;
+  return readIds(transaction, `SELECT ${entryColumn} AS id FROM ${table} WHERE ${unitColumn}`, unitIds);
+}
+
+/** Must run before the rows of `delta` are written. */
+export async function readEntryScopes(transaction: SqlExecutor, delta: Delta): Promise<EntryScopes> {
+  if (delta.from === 0) return { direct: ENTRY_SOURCES.map((source) => ({ source, ids: 'all' })), related: [] };
+
+  const renamedUnitIds = await readRenamedUnitIds(transaction, delta);
+  const scopes: EntryScopes = { direct: [], related: [] };
   for (const source of ENTRY_SOURCES) {
-    if (delta.from === 0 || (source.readsUnitNames && hasNewUnitNames)) {
-      scopes.push({ source, ids: 'all', canLoseWords: true });
-      continue;
-    }
     const ids = listAffectedIds(delta, source.table);
-    const parentIds = new Set(await readParentIds(transaction, delta, source));
-    for (const id of ids) parentIds.delete(id);
-    scopes.push({ source, ids, canLoseWords: true }, { source, ids: [...parentIds], canLoseWords: false });
+    const relatedIds = new Set([
+      ...(await readParentIds(transaction, delta, source)),
+      ...(await readIdsInUnits(transaction, source, renamedUnitIds)),
+    ]);
+    ids.forEach((id) => relatedIds.delete(id));
+    if (ids.length > 0) scopes.direct.push({ source, ids });
+    if (relatedIds.size > 0) scopes.related.push({ source, ids: [...relatedIds] });
   }
-  return scopes.filter(({ ids }) => ids === 'all' || ids.length > 0);
+  return scopes;
 }

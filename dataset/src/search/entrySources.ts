@@ -10,8 +10,8 @@ export interface EntrySource {
   groups: [SearchGroup, ...SearchGroup[]];
   /** A table that the expressions read, in which each record belongs to the one entry that `column` names. */
   child?: { table: Exclude<TableName, 'population'>; column: string };
-  /** The expressions read the name, aliases and province of other units, and no other column of theirs. */
-  readsUnitNames?: true;
+  /** Links an entry to the units whose names it shows. The expressions must read no figures of those units. */
+  unitLink?: { table: TableName; entryColumn: string; unitColumn: string };
   joinSql?: string;
   /** Leaves records out of the index. */
   conditionSql?: string;
@@ -57,7 +57,7 @@ export const ENTRY_SOURCES: EntrySource[] = [
   {
     table: 'districts',
     groups: ['districts'],
-    readsUnitNames: true,
+    unitLink: { table: 'districts', entryColumn: 'id', unitColumn: 'provinceId' },
     joinSql: 'JOIN provinces AS province ON province.id = entry.provinceId',
     prioritySql: 'entry.population',
     nameSql: 'entry.name',
@@ -74,7 +74,7 @@ export const ENTRY_SOURCES: EntrySource[] = [
     table: 'people',
     groups: ['people'],
     child: { table: 'postings', column: 'personId' },
-    readsUnitNames: true,
+    unitLink: { table: 'postings', entryColumn: 'personId', unitColumn: 'unitId' },
     prioritySql: `(SELECT coalesce(max(CASE title WHEN 'governor' THEN 3 WHEN 'district_governor' THEN 2 ELSE 1 END), 0)
       FROM postings WHERE personId = entry.id AND endDate IS NULL)`,
     nameSql: 'fullName',
@@ -97,7 +97,7 @@ export const ENTRY_SOURCES: EntrySource[] = [
   {
     table: 'institutions',
     groups: ['institutions'],
-    readsUnitNames: true,
+    unitLink: { table: 'institutions', entryColumn: 'id', unitColumn: 'unitId' },
     joinSql: UNIT_JOIN_SQL,
     prioritySql: `${INSTITUTION_RANK_SQL} * 10000 - unitId`,
     nameSql: 'nameTr',

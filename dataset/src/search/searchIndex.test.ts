@@ -23,6 +23,7 @@ import { searchDataset } from './searchDataset';
 import { findCorrections } from './vocabulary';
 
 const BOLU = SAMPLE_DATASET.provinces[0]!;
+const OTHER_PROVINCE = { ...BOLU, id: '90', name: 'Başkail' };
 
 async function openDatabase(dataset: Dataset, ...changeList: Changes[]) {
   const database = createDatabase(openNodeConnection(':memory:'));
@@ -30,6 +31,11 @@ async function openDatabase(dataset: Dataset, ...changeList: Changes[]) {
   await writeDelta(database, createSnapshot(dataset, { version: 1, contentHash: '' }));
   for (const changes of changeList) await writeDelta(database, createDelta(1, 2, changes));
   return database;
+}
+
+function readIndex(database: Database) {
+  const tables = ['searchEntries', 'searchTextTerms', 'searchWords'];
+  return Promise.all(tables.map((table) => database.query(`SELECT * FROM ${table} ORDER BY 1`)));
 }
 
 async function findIds(database: Database, query: string) {
@@ -112,13 +118,16 @@ describe('two ids with the same hash', () => {
 
 it('gives the results of a fresh snapshot after any sequence of deltas', async () => {
   const name = fc.constantFrom('Bolu', 'Gerede', 'Örnekkent', 'Örnek Kent', 'Deneme');
+  const provinceId = fc.constantFrom(BOLU.id, OTHER_PROVINCE.id);
   const anyChanges = fc.oneof<fc.Arbitrary<Changes>[]>(
     fc.record({ name, aliases: fc.array(name, { maxLength: 2 }) }).map((fields) => ({
       provinces: { changed: [{ ...BOLU, ...fields }] },
     })),
-    fc.record({ name, id: fc.constantFrom(GEREDE.id, '9001', '9002'), population: fc.nat(2) }).map((fields) => ({
-      districts: { changed: [{ ...GEREDE, ...fields }] },
-    })),
+    fc
+      .record({ name, id: fc.constantFrom(GEREDE.id, '9001', '9002'), population: fc.nat(2), provinceId })
+      .map((fields) => ({
+        districts: { changed: [{ ...GEREDE, ...fields }] },
+      })),
     fc.record({ fullName: name, id: fc.constantFrom(GOVERNOR.id, 'a', 'b', 'c') }).map((fields) => ({
       people: { changed: [{ ...GOVERNOR, ...fields }] },
     })),
@@ -130,6 +139,9 @@ it('gives the results of a fresh snapshot after any sequence of deltas', async (
     fc.record({ title: name, isCore: fc.boolean(), duplicateOfId: fc.constantFrom(null, 'kanun-3') }).map((fields) => ({
       documents: { changed: [{ ...SAMPLE_DATASET.documents[0]!, ...fields }] },
     })),
+    fc.constantFrom(null, 'circular', 'court_decision').map((category) => ({
+      documents: { changed: [{ ...SAMPLE_DATASET.documents[0]!, category }] },
+    })),
     fc.constantFrom<Changes[]>(
       { postings: { removed: [GOVERNOR_POSTING.id] } },
       { people: { removed: ['a', 'b'] } },
@@ -140,8 +152,13 @@ it('gives the results of a fresh snapshot after any sequence of deltas', async (
   const queries = ['bo', 'bolu', 'gerde', 'ornek', 'ornekknet', 'deneme', 'bolu valisi', 'gerede kaymakamı', '14'];
 
   const property = fc.asyncProperty(fc.array(anyChanges, { minLength: 1, maxLength: 8 }), async (changeList) => {
-    const updatedDatabase = await openDatabase(SAMPLE_DATASET, ...changeList);
+    const updatedDatabase = await openDatabase(
+      SAMPLE_DATASET,
+      { provinces: { changed: [OTHER_PROVINCE] } },
+      ...changeList,
+    );
     const freshDatabase = await openDatabase(await readDataset(updatedDatabase));
+    expect(await readIndex(updatedDatabase)).toEqual(await readIndex(freshDatabase));
     for (const query of queries) {
       expect(await searchDataset(updatedDatabase, query)).toEqual(await searchDataset(freshDatabase, query));
     }

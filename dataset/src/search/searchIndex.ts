@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '../sqlite/database';
 import { buildEntryKeySql } from './entryKey';
-import type { EntryScope } from './entryScopes';
+import type { EntryScope, EntryScopes } from './entryScopes';
 import type { EntrySource } from './entrySources';
 import { getGroupIndex } from './groups';
 import { addNewWords, removeUnusedWords, VOCABULARY_TABLES_SQL } from './vocabulary';
@@ -22,7 +22,10 @@ export const SEARCH_TABLES_SQL = `
   ${VOCABULARY_TABLES_SQL}
 `;
 
-/** The tokenizer reads the brackets, quotes and commas of `nameKeys`, a JSON list, as separators. */
+/**
+ * Selects the entries of `source` with their FTS text. `nameText` is the words, then the JSON list
+ * `nameKeys`, whose brackets, quotes and commas the tokenizer reads as separators.
+ */
 export function buildEntriesSql(source: EntrySource): string {
   const groupIndexSql = source.groupIndexSql ?? String(getGroupIndex(source.groups[0]));
   return `SELECT ${buildEntryKeySql(groupIndexSql, source.prioritySql, 'entry.idHash')} AS entryKey,
@@ -33,7 +36,7 @@ export function buildEntriesSql(source: EntrySource): string {
 }
 
 /** Fills `pendingEntries` with what the rows give now, and `staleEntries` with what the index holds for them. */
-async function collectEntries(transaction: SqlExecutor, { source, ids, canLoseWords }: EntryScope): Promise<void> {
+async function collectEntries(transaction: SqlExecutor, { source, ids }: EntryScope): Promise<void> {
   const buildScopeSql = (table: string): string =>
     ids === 'all' ? table : `json_each(?) AS affected CROSS JOIN ${table} ON ${table}.id = affected.value`;
   const parameters = ids === 'all' ? [] : [JSON.stringify(ids)];
@@ -42,7 +45,7 @@ async function collectEntries(transaction: SqlExecutor, { source, ids, canLoseWo
     parameters,
   );
   await transaction.query(
-    `INSERT INTO staleEntries SELECT entryKey, ${canLoseWords} FROM ${buildScopeSql('searchEntries')}
+    `INSERT INTO staleEntries SELECT entryKey FROM ${buildScopeSql('searchEntries')}
       WHERE groupIndex IN (${source.groups.map(getGroupIndex).join(', ')})`,
     parameters,
   );
@@ -50,10 +53,12 @@ async function collectEntries(transaction: SqlExecutor, { source, ids, canLoseWo
 
 /** Two ids with the same hash and priority share a key. Linear probing moves the one that was skipped. */
 async function insertEntries(transaction: SqlExecutor): Promise<void> {
+  // SQLite needs a WHERE between SELECT and ON CONFLICT, to tell the latter from a join's ON.
   await transaction.query(
     `INSERT INTO searchEntries SELECT entryKey, groupIndex, id, name, details FROM pendingEntries
       WHERE true ON CONFLICT DO NOTHING`,
   );
+  // `changes()` is the number of rows that the statement above inserted.
   const [skipped] = await transaction.query<{ rowCount: number }>(
     'SELECT count(*) - changes() AS rowCount FROM pendingEntries',
   );
@@ -67,18 +72,21 @@ async function insertEntries(transaction: SqlExecutor): Promise<void> {
   if (movedRows.length > 0) await insertEntries(transaction);
 }
 
-/** Replaces the entries in `scopes` with what their rows give, after a delta has been written to the rows. */
-export async function updateSearchIndex(transaction: SqlExecutor, scopes: EntryScope[]): Promise<void> {
-  if (scopes.length === 0) return;
+/** Replaces the entries in the scopes with what their rows give, after a delta has been written to the rows. */
+export async function updateSearchIndex(transaction: SqlExecutor, { direct, related }: EntryScopes): Promise<void> {
+  if (direct.length + related.length === 0) return;
 
   await transaction.executeScript(`
-    CREATE TEMP TABLE staleEntries (entryKey INTEGER PRIMARY KEY, canLoseWords);
+    CREATE TEMP TABLE staleEntries (entryKey INTEGER PRIMARY KEY);
     CREATE TEMP TABLE pendingEntries (entryKey INTEGER, groupIndex, id, name, details, nameText, contextText);
   `);
-  for (const scope of scopes) await collectEntries(transaction, scope);
+  for (const scope of direct) await collectEntries(transaction, scope);
+  // Every word is some record's own, so only a direct change can leave one unused.
+  const canLoseWords = (await transaction.query('SELECT 1 FROM staleEntries LIMIT 1')).length > 0;
+  for (const scope of related) await collectEntries(transaction, scope);
   await transaction.executeScript(`
-    DELETE FROM searchText WHERE rowid IN (SELECT entryKey FROM staleEntries);
-    DELETE FROM searchEntries WHERE entryKey IN (SELECT entryKey FROM staleEntries);
+    DELETE FROM searchText WHERE rowid IN staleEntries;
+    DELETE FROM searchEntries WHERE entryKey IN staleEntries;
   `);
   await insertEntries(transaction);
   // FTS5 flushes a segment whenever a rowid is lower than the last, so the order matters.
@@ -86,8 +94,7 @@ export async function updateSearchIndex(transaction: SqlExecutor, scopes: EntryS
     `INSERT INTO searchText (rowid, name, context)
       SELECT entryKey, nameText, contextText FROM pendingEntries ORDER BY entryKey`,
   );
-  const [wordLoss] = await transaction.query('SELECT 1 FROM staleEntries WHERE canLoseWords LIMIT 1');
-  if (wordLoss) await removeUnusedWords(transaction);
+  if (canLoseWords) await removeUnusedWords(transaction);
   await addNewWords(transaction);
   await transaction.executeScript('DROP TABLE staleEntries; DROP TABLE pendingEntries;');
 }

@@ -44,7 +44,7 @@ test('the corpus has 282 texts', () => {
 });
 
 test('the acts whose header names a supplementary gazette issue record it in gazetteNumber', () => {
-  const issuePattern = /Yayımlandığı Resmî Gazete\s*:\s*Tarih\s*:\s*\S+\s+Sayı\s*:\s*(\d+)\s+\(?Mükerrer/;
+  const issuePattern = /Yayımlandığı\s+Resmî Gazete\s*:\s*Tarih\s*:\s*\S+\s+Sayı\s*:\s*(\d+)\s+\(?Mükerrer/;
   const acts = corpus.filter(({ text }) => issuePattern.test(text));
   expect(acts).toHaveLength(7);
   expect(acts.map(({ document }) => document.gazetteNumber)).toEqual(
