@@ -12,6 +12,16 @@ async function loadSqlite(): ReturnType<typeof initializeSqlite> {
   return module.default();
 }
 
+/** Lets a screenshot scene hold a screen in its loading or error state. */
+async function injectQueryFault(sql: string): Promise<void> {
+  const hasFault = (kind: string): boolean => {
+    const sqlFragment = localStorage.getItem(`salname.preview.${kind}`);
+    return sqlFragment ? sql.includes(sqlFragment) : false;
+  };
+  if (hasFault('failingSql')) throw new Error('disk I/O error');
+  if (hasFault('stalledSql')) await new Promise(() => undefined);
+}
+
 const sqlitePromise = loadSqlite();
 const cachePromise = caches.open('salname-databases');
 
@@ -39,8 +49,10 @@ export const previewDatabaseStorage: DatabaseStorage = {
     capi.sqlite3_commit_hook(database, scheduleSave, 0);
 
     return {
-      query: async <Row>(sql: string, parameters: SqlValue[] = []) =>
-        database.selectObjects(sql, parameters.length > 0 ? parameters : undefined) as Row[],
+      async query<Row>(sql: string, parameters: SqlValue[] = []) {
+        await injectQueryFault(sql);
+        return database.selectObjects(sql, parameters.length > 0 ? parameters : undefined) as Row[];
+      },
       async executeScript(sql) {
         database.exec(sql);
       },

@@ -16,6 +16,8 @@ export const scenes: Scene[] = [
   { name: 'search-alias', route: getSearchRoute('içel') },
   { name: 'search-office', route: getSearchRoute('urfa valisi'), options },
   { name: 'search-no-holder', route: getSearchRoute('bolu merkez kaymakamı') },
+  { name: 'search-person-unit', route: getSearchRoute('davut gül gaziantep') },
+  { name: 'search-district-office', route: getSearchRoute('kadıköy governor') },
   { name: 'search-article', route: getSearchRoute('5442 11/C') },
   { name: 'search-no-results', route: getSearchRoute('zzyzx') },
   {
